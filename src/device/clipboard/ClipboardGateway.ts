@@ -1,0 +1,3 @@
+export interface ClipboardGateway {
+  getText(): Promise<string>;
+}
