@@ -116,11 +116,11 @@ export class FakeFileGateway implements FileGateway {
     return this.readKey(this.convertUriToKey(uri));
   }
 
-  protected convertKeyToUri(key: string): string {
+  private convertKeyToUri(key: string): string {
     return this.getContainerUri() + key;
   }
 
-  protected convertUriToKey(uri: string): string {
+  private convertUriToKey(uri: string): string {
     return uri.replace(this.getContainerUri(), '');
   }
 
