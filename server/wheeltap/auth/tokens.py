@@ -1,0 +1,81 @@
+"""Issuing and checking access tokens."""
+
+from dataclasses import dataclass
+from datetime import UTC, datetime, timedelta
+
+import jwt
+from apiflask import HTTPTokenAuth
+from flask import current_app
+from sqlalchemy import ColumnElement, bindparam, select, update
+
+from wheeltap.auth.models import Employee
+from wheeltap.database import db, get_current_time
+
+TOKEN_LIFETIME = timedelta(days=30)
+_ALGORITHM = "HS256"
+
+_SELECT_TOKEN_VERSIONS = select(Employee.key, Employee.token_version).where(
+    Employee.is_listed, Employee.key.in_(bindparam("user_ids"))
+)
+
+token_auth = HTTPTokenAuth()
+
+
+@dataclass(frozen=True)
+class TokenClaims:
+    user_id: str
+    token_version: int
+    expires_at: datetime
+
+
+def issue_token(user_id: str, token_version: int) -> tuple[str, datetime]:
+    """Return a token and its expiry time."""
+    expires_at = (get_current_time() + TOKEN_LIFETIME).replace(microsecond=0)
+    payload = {"sub": user_id, "ver": token_version, "exp": expires_at}
+    return jwt.encode(payload, current_app.config["SECRET_KEY"], _ALGORITHM), expires_at
+
+
+def decode_token(token: str) -> TokenClaims | None:
+    """Check the signature and expiry of `token`, but not whether it was revoked."""
+    try:
+        payload = jwt.decode(
+            token.encode(errors="replace"),
+            current_app.config["SECRET_KEY"],
+            [_ALGORITHM],
+            options={"require": ["sub", "ver", "exp"]},
+        )
+    except jwt.InvalidTokenError:
+        return None
+    return TokenClaims(payload["sub"], payload["ver"], datetime.fromtimestamp(payload["exp"], UTC))
+
+
+def select_valid_claims(candidates: set[TokenClaims]) -> set[TokenClaims]:
+    """Return the `candidates` that are unexpired, unrevoked and of a current employee."""
+    user_ids = [claims.user_id for claims in candidates]
+    # A connection of its own, so that a slow upload does not hold one while its body arrives.
+    with db.engine.connect() as connection:
+        versions = dict(connection.execute(_SELECT_TOKEN_VERSIONS, {"user_ids": user_ids}).all())
+    now = get_current_time()
+    return {
+        claims
+        for claims in candidates
+        if versions.get(claims.user_id) == claims.token_version and claims.expires_at > now
+    }
+
+
+@token_auth.verify_token  # type: ignore[untyped-decorator]
+def verify_token(token: str) -> TokenClaims | None:
+    claims = decode_token(token)
+    return claims if claims and select_valid_claims({claims}) else None
+
+
+def get_current_claims() -> TokenClaims:
+    claims = token_auth.current_user
+    assert isinstance(claims, TokenClaims), "The view must be protected by token_auth"
+    return claims
+
+
+def revoke_employee_tokens(condition: ColumnElement[bool]) -> list[str]:
+    """Invalidate every token of the employees that match `condition`, and return their ids."""
+    statement = update(Employee).where(condition).values(token_version=Employee.token_version + 1)
+    return list(db.session.scalars(statement.returning(Employee.key)))

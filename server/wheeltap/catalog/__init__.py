@@ -1,0 +1,1 @@
+"""The mirror of accounting's stations, fault codes and cars."""

@@ -1,0 +1,20 @@
+import click
+from flask.cli import with_appcontext
+
+from wheeltap.catalog.sync import sync_cars, sync_employees, sync_fault_codes, sync_stations
+from wheeltap.gateways.errors import GatewayError
+
+
+@click.command("sync")
+@with_appcontext
+def sync_mirror() -> None:
+    """Mirror employees, stations, fault codes and detached cars from accounting now."""
+    failures = []
+    for sync_listing in (sync_employees, sync_stations, sync_fault_codes, sync_cars):
+        try:
+            sync_listing()
+        except GatewayError as error:
+            failures.append(f"{sync_listing.__name__}: {error}")
+    if failures:
+        raise click.ClickException("\n".join(failures))
+    click.echo("The mirror is up to date.")

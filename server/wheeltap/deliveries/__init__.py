@@ -1,0 +1,1 @@
+"""The outbox that delivers accepted conclusions to accounting."""

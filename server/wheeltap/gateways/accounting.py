@@ -1,0 +1,74 @@
+from collections.abc import Iterator
+
+import requests
+from marshmallow import ValidationError, fields
+
+from wheeltap.gateways.errors import GatewayError
+from wheeltap.gateways.http import HttpGateway
+from wheeltap.json_objects import JsonObject
+from wheeltap.schemas import Schema, Text
+
+
+class ConclusionRefusedError(Exception):
+    """Accounting's final refusal. The message is its text for the inspector."""
+
+
+class _PageSchema(Schema):
+    items = fields.List(fields.Raw(allow_none=True), required=True)
+    next_cursor = fields.String(required=True, allow_none=True)
+
+
+class _ReceiptSchema(Schema):
+    accounting_reference = Text(min_length=1)
+
+
+class _RefusalSchema(Schema):
+    text = Text(10_000, min_length=1)
+
+
+def _parse_reply(response: requests.Response, schema: Schema) -> JsonObject:
+    try:
+        reply: JsonObject = schema.load(response.json())
+    except (ValueError, ValidationError):
+        raise GatewayError(f"The body of a {response.status_code} reply is invalid") from None
+    return reply
+
+
+class AccountingGateway(HttpGateway):
+    def fetch_pages(self, path: str) -> Iterator[list[object]]:
+        """Yield the unvalidated records of each page of the listing at `path`."""
+        cursor = None
+        seen_cursors = set()
+        while cursor not in seen_cursors:
+            seen_cursors.add(cursor)
+            response = self._send_request("GET", path, query={"cursor": cursor})
+            page = _parse_reply(response, _PageSchema())
+            yield page["items"]
+            cursor = page["next_cursor"]
+            if cursor is None:
+                return
+        raise GatewayError(f"GET {path} returned the same nextCursor twice")
+
+    def fetch_car(self, number: str) -> JsonObject | None:
+        """Return the unvalidated record, or None when accounting does not know the car."""
+        response = self._send_request("GET", f"/cars/{number}", expected_error_statuses={404})
+        if response.status_code == 404:
+            return None
+        try:
+            return dict(response.json())
+        except (ValueError, TypeError):
+            raise GatewayError(f"GET /cars/{number} did not return a JSON object") from None
+
+    def send_conclusion(self, conclusion: JsonObject) -> str:
+        """Return accounting's reference, or raise ConclusionRefusedError."""
+        response = self._send_request(
+            "POST",
+            "/conclusions",
+            body=conclusion,
+            headers={"Idempotency-Key": conclusion["id"]},
+            expected_error_statuses={422},
+        )
+        if response.status_code == 422:
+            raise ConclusionRefusedError(_parse_reply(response, _RefusalSchema())["text"])
+        reference: str = _parse_reply(response, _ReceiptSchema())["accounting_reference"]
+        return reference

@@ -1,0 +1,34 @@
+from datetime import UTC, datetime
+from uuid import UUID
+
+from sqlalchemy import BigInteger, ForeignKey, Identity, Index
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from wheeltap.auth.models import Employee
+from wheeltap.database import Model
+from wheeltap.json_objects import JsonObject
+
+
+class Inspection(Model):
+    """An accepted conclusion. A row never changes."""
+
+    __tablename__ = "inspections"
+    __table_args__ = (Index(None, "car_number", "inspected_at"),)
+
+    id: Mapped[UUID] = mapped_column(primary_key=True)
+    serial_number: Mapped[int] = mapped_column(BigInteger, Identity(), unique=True)
+    author_id: Mapped[str] = mapped_column(ForeignKey(Employee.key))
+    car_number: Mapped[str]
+    # The phone's time of the conclusion, but not later than `received_at`.
+    inspected_at: Mapped[datetime]
+    received_at: Mapped[datetime]
+    conclusion: Mapped[JsonObject] = mapped_column(deferred=True)
+    conclusion_digest: Mapped[str]
+    # The inspection as it appears in a car's `earlierInspections`.
+    history_entry: Mapped[JsonObject] = mapped_column(deferred=True)
+
+    author: Mapped[Employee] = relationship()
+
+    @property
+    def server_ref(self) -> str:
+        return f"WT-{self.received_at.astimezone(UTC).year}-{self.serial_number:06d}"

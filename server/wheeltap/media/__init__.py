@@ -1,0 +1,1 @@
+"""Photos and voice notes on the server's disk."""
