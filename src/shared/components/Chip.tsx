@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+
+import { createStyles } from '../theme/createStyles';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ChipProps {
+  label: string;
+  /** Shown after the label when above zero. */
+  count?: number;
+  isSelected: boolean;
+  onPress: () => void;
+  isDisabled?: boolean;
+}
+
+/** One choice of several. Its parent has the `radiogroup` role. */
+export function Chip({
+  label,
+  count = 0,
+  isSelected,
+  onPress,
+  isDisabled,
+}: ChipProps): ReactElement {
+  const styles = useStyles();
+  const text = count > 0 ? `${label} ${count}` : label;
+  return (
+    <Touchable
+      role="radio"
+      aria-label={text}
+      aria-checked={isSelected}
+      hasHaptics
+      isDisabled={isDisabled}
+      onPress={onPress}
+      style={[styles.chip, isSelected && styles.selected]}
+    >
+      <Text variant="label" tone={isSelected ? 'onPrimary' : 'default'}>
+        {text}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(({ colors, radii, sizes }) => ({
+  chip: {
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.button,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 14,
+    borderRadius: radii.round,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.surface,
+  },
+  selected: { borderColor: colors.primary, backgroundColor: colors.primary },
+}));

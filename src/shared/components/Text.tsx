@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
+
+import type { AppTheme } from '../theme/themes';
+import { useAppTheme } from '../theme/useAppTheme';
+import { useContentColor, type ContentTone } from '../theme/useContentColor';
+
+interface TextProps extends NativeTextProps {
+  variant?: keyof AppTheme['typography'];
+  tone?: ContentTone;
+  /** Overrides the weight of `variant`. */
+  weight?: keyof AppTheme['fontFamilies'];
+  align?: 'left' | 'center' | 'right';
+}
+
+export function Text({
+  variant = 'body',
+  tone = 'default',
+  weight,
+  align,
+  style,
+  ...textProps
+}: TextProps): ReactElement {
+  const { typography, fontFamilies } = useAppTheme();
+  const color = useContentColor(tone);
+  const baseStyle: TextStyle = {
+    ...typography[variant],
+    ...(weight && { fontFamily: fontFamilies[weight] }),
+    color,
+    textAlign: align,
+    fontVariant: ['tabular-nums'],
+  };
+  return <NativeText {...textProps} style={[baseStyle, style]} />;
+}

@@ -1,0 +1,23 @@
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { useFonts } from 'expo-font';
+
+import { fontFamilies } from './tokens';
+
+/**
+ * Loads the bundled fonts. Returns true once loading has ended; after a failure the app runs with
+ * the system font.
+ */
+export function useAppFonts(): boolean {
+  const [isLoaded, error] = useFonts({
+    [fontFamilies.regular]: Inter_400Regular,
+    [fontFamilies.medium]: Inter_500Medium,
+    [fontFamilies.semiBold]: Inter_600SemiBold,
+    [fontFamilies.bold]: Inter_700Bold,
+    ...MaterialCommunityIcons.font,
+  });
+  return isLoaded || error !== null;
+}
