@@ -2,7 +2,7 @@
 import { expoCryptoGateway } from '@/device/crypto/expoCryptoGateway';
 import { ExpoSqlConnection } from '@/device/sql/ExpoSqlConnection';
 
-import appConfig from '../../app.json';
+import packageJson from '../../package.json';
 import { createFakeGateways } from '../gateways/createFakeGateways';
 import { createFakeDeviceState, type FakeDeviceState } from '../gateways/FakeDeviceState';
 import type { BrowserDevice } from './BrowserDevice';
@@ -18,7 +18,7 @@ function createFirstLaunchState(): FakeDeviceState {
   const languageCode = new Intl.Locale(navigator.language).language;
   return createFakeDeviceState({
     ...settings,
-    appInfo: { version: appConfig.expo.version, languageCode, ...settings?.appInfo },
+    appInfo: { version: packageJson.version, languageCode, ...settings?.appInfo },
     location: { access: 'undetermined', ...settings?.location },
   });
 }

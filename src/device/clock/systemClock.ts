@@ -1,0 +1,6 @@
+import type { Clock } from './Clock';
+
+export const systemClock: Clock = {
+  getTime: () => Date.now(),
+  getMonotonicTime: () => performance.now(),
+};
