@@ -1,0 +1,83 @@
+import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+import type { Inspection } from '@/domain/inspection';
+import type { InspectionStatus } from '@/domain/status';
+import type { Car, Conclusion, MeasurementTemplate, Station } from '@/shared/api/types';
+
+/**
+ * An inspection is read and written whole, so `content` holds it and an edit is one atomic UPDATE.
+ * The other columns are copies for lists. `content` is last, so that lists skip its pages.
+ */
+export const inspections = sqliteTable(
+  'inspections',
+  {
+    id: text('id').primaryKey(),
+    userId: text('user_id').notNull(),
+    status: text('status').$type<InspectionStatus>().notNull(),
+    carNumber: text('car_number').notNull(),
+    stationName: text('station_name').notNull(),
+    searchText: text('search_text').notNull(),
+    checkedCount: integer('checked_count').notNull(),
+    faultCount: integer('fault_count').notNull(),
+    updatedAt: text('updated_at').notNull(),
+    content: text('content', { mode: 'json' }).$type<Inspection>().notNull(),
+  },
+  (table) => [index('inspections_by_status').on(table.userId, table.status, table.updatedAt)],
+);
+
+/** The frozen request body of a queued or failed inspection, and its retry state. */
+export const sendQueue = sqliteTable('send_queue', {
+  inspectionId: text('inspection_id')
+    .primaryKey()
+    .references(() => inspections.id, { onDelete: 'cascade' }),
+  attemptCount: integer('attempt_count').notNull(),
+  /** Epoch milliseconds; null when the queue waits for a manual retry. */
+  nextAttemptAt: integer('next_attempt_at'),
+  body: text('body', { mode: 'json' }).$type<Conclusion>().notNull(),
+});
+
+/** A row exists once the server has confirmed the file. */
+export const uploads = sqliteTable(
+  'uploads',
+  {
+    mediaId: text('media_id').primaryKey(),
+    inspectionId: text('inspection_id')
+      .notNull()
+      .references(() => inspections.id, { onDelete: 'cascade' }),
+    remoteUrl: text('remote_url').notNull(),
+  },
+  (table) => [index('uploads_by_inspection').on(table.inspectionId)],
+);
+
+export const stations = sqliteTable(
+  'stations',
+  {
+    code: text('code').primaryKey(),
+    name: text('name').notNull(),
+    kind: text('kind').$type<Station['kind']>().notNull(),
+    lat: real('lat').notNull(),
+    lon: real('lon').notNull(),
+  },
+  (table) => [index('stations_by_position').on(table.lat, table.lon)],
+);
+
+export const faultCodes = sqliteTable('fault_codes', {
+  code: text('code').primaryKey(),
+  title: text('title').notNull(),
+  measurementTemplates: text('measurement_templates', { mode: 'json' })
+    .$type<MeasurementTemplate[]>()
+    .notNull(),
+});
+
+export const cars = sqliteTable('cars', {
+  number: text('number').primaryKey(),
+  stationCode: text('station_code').notNull(),
+  fetchedAt: text('fetched_at').notNull(),
+  record: text('record', { mode: 'json' }).$type<Car>().notNull(),
+});
+
+/** Small JSON values: settings, resume records and markers of unfinished work. */
+export const keyValues = sqliteTable('key_values', {
+  key: text('key').primaryKey(),
+  value: text('value', { mode: 'json' }).notNull(),
+});
