@@ -17,7 +17,11 @@ module.exports = {
   testMatch: ['**/*.test.ts?(x)'],
   resolver: 'react-native-reanimated/jest/resolver',
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@dev/(.*)$': '<rootDir>/dev/$1' },
-  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/dev/testing/mockNativeViews.js'],
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    '<rootDir>/dev/testing/mockNativeViews.js',
+  ],
+  setupFilesAfterEnv: ['<rootDir>/dev/testing/stopAppsAfterEach.js'],
   transformIgnorePatterns: [`/node_modules/(?!(${transformedPackages.join('|')}))`],
   testTimeout: 60_000,
 };

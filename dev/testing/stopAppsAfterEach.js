@@ -1,0 +1,3 @@
+const { stopTestApps } = require('./testAppCleanups');
+
+afterEach(stopTestApps);

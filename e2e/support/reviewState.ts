@@ -1,0 +1,99 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect } from '@playwright/test';
+import type { Page } from '@playwright/test';
+
+const OUTPUT_DIRECTORY = 'screenshots';
+const MIN_TARGET_SIZE = 48;
+const VIEWPORTS = [
+  { width: 390, height: 844 },
+  { width: 320, height: 568 },
+];
+const AXE_RULES = [
+  'color-contrast',
+  'button-name',
+  'label',
+  'image-alt',
+  'role-img-alt',
+  'aria-command-name',
+  'aria-input-field-name',
+  'aria-toggle-field-name',
+  'aria-progressbar-name',
+  'aria-dialog-name',
+  'aria-required-attr',
+  'nested-interactive',
+];
+
+async function applySettings(page: Page, appearance: 'light' | 'dark', language: 'en' | 'ru') {
+  await page.evaluate(
+    async (settings) => {
+      window.wheeltapDev.services.settings.setState(settings);
+      await new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
+    },
+    { appearance, language },
+  );
+}
+
+function findSmallTargets(page: Page) {
+  return page
+    .locator(
+      'button, input, textarea, a[href], [role=button], [role=radio], [role=tab], [role=link], [role=checkbox]',
+    )
+    .evaluateAll(
+      (elements, minSize) =>
+        (elements as HTMLElement[])
+          .filter(
+            (element) =>
+              element.checkVisibility() &&
+              Math.min(element.offsetWidth, element.offsetHeight) < minSize,
+          )
+          .map(
+            (element) =>
+              `${element.ariaLabel ?? element.innerText}: ${element.offsetWidth}x${element.offsetHeight}`,
+          ),
+      MIN_TARGET_SIZE,
+    );
+}
+
+async function checkAccessibility(page: Page, name: string) {
+  for (const appearance of ['dark', 'light'] as const) {
+    await applySettings(page, appearance, 'en');
+    const { violations } = await new AxeBuilder({ page })
+      .withRules(AXE_RULES)
+      .setLegacyMode()
+      .analyze();
+    const faults = violations.flatMap(({ id, nodes }) =>
+      nodes.map((node) => `${id}: ${node.failureSummary} ${node.html}`),
+    );
+    expect.soft(faults, `${name}, ${appearance}: accessibility faults`).toEqual([]);
+  }
+  expect
+    .soft(await findSmallTargets(page), `${name}: touch targets under ${MIN_TARGET_SIZE} pt`)
+    .toEqual([]);
+}
+
+async function saveScreenshots(page: Page, name: string) {
+  for (const viewport of VIEWPORTS.toReversed()) {
+    await page.setViewportSize(viewport);
+    // Sheets animate to their new height.
+    await page.waitForTimeout(500);
+    for (const language of ['ru', 'en'] as const) {
+      for (const appearance of ['dark', 'light'] as const) {
+        await applySettings(page, appearance, language);
+        await page.screenshot({
+          path: `${OUTPUT_DIRECTORY}/${name}/${viewport.width}-${language}-${appearance}.png`,
+        });
+      }
+    }
+  }
+}
+
+/**
+ * Checks the contrast, labels and touch targets of what the page shows. With SAVE_SCREENSHOTS=1 it
+ * also saves it in both themes, languages and sizes. It leaves the page light, in English.
+ */
+export async function reviewState(page: Page, name: string) {
+  // Contrast is measured wrongly while a dialog or sheet fades in.
+  await page.waitForTimeout(400);
+  if (process.env.SAVE_SCREENSHOTS === '1') await saveScreenshots(page, name);
+  await checkAccessibility(page, name);
+}
