@@ -59,7 +59,9 @@ async function raceWithCancellation<Result>(
 ): Promise<Result> {
   let timer: ReturnType<typeof setTimeout> | undefined;
   const cancellation = new Promise<never>((_resolve, reject) => {
-    config.signal?.addEventListener?.('abort', () => reject(new CanceledError(undefined, config)));
+    const cancel = () => reject(new CanceledError(undefined, config));
+    if (config.signal?.aborted) cancel();
+    config.signal?.addEventListener?.('abort', cancel);
     if (!config.timeout) return;
     const message = `timeout of ${config.timeout}ms exceeded`;
     timer = setTimeout(

@@ -43,11 +43,11 @@ async function callRoute(state: ApiState, request: ApiRequest): Promise<ApiRespo
     case 'GET /release-notes':
       return createOkResponse(getReleaseNote(state, query));
     case 'POST /media':
-      return await uploadMedia(state, user, body as FormData);
+      return createOkResponse(await uploadMedia(state, user, body as FormData));
     case 'GET /media/:id':
-      return downloadMedia(state, user, id);
+      return createOkResponse(downloadMedia(state, user, id));
     case 'POST /inspections':
-      return acceptConclusion(state, user, request);
+      return createOkResponse(acceptConclusion(state, user, request));
     case 'GET /inspections':
       return createOkResponse(listDeliveries(state, user, query));
     default:

@@ -1,4 +1,4 @@
-import { isValidPhoneNumber } from 'libphonenumber-js';
+import { isPossiblePhoneNumber } from 'libphonenumber-js';
 
 import type { components } from '@/shared/api/generated/schema';
 import type { Session, SmsRequested, User } from '@/shared/api/types';
@@ -13,7 +13,7 @@ const CODE_LIFETIME_MS = 5 * 60 * 1000;
 const MAX_WRONG_ATTEMPT_COUNT = 5;
 
 function checkEmployeePhone(state: ApiState, phone: string): void {
-  if (!isValidPhoneNumber(phone)) {
+  if (!isPossiblePhoneNumber(phone)) {
     throw new HttpError(422, { code: 'invalid_phone', text: 'The phone number is not valid.' });
   }
   if (!state.employees.some((employee) => employee.phone === phone)) {

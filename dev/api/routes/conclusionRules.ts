@@ -53,13 +53,19 @@ function checkFaultCoverage(state: ApiState, conclusion: Conclusion): void {
   }
 }
 
-function checkMediaIsUploaded(state: ApiState, user: User, { findings, photos }: Conclusion): void {
+function checkMediaIsUploaded(
+  state: ApiState,
+  { id, authorId, findings, photos }: Conclusion,
+): void {
   const missingMediaIds = [
     ...findings.flatMap((finding) => [...finding.photos, ...finding.voiceNotes]),
     ...photos,
   ]
     .map(({ mediaId }) => mediaId)
-    .filter((mediaId) => state.media.get(mediaId)?.authorId !== user.id);
+    .filter((mediaId) => {
+      const stored = state.media.get(mediaId);
+      return stored?.authorId !== authorId || stored.inspectionId !== id;
+    });
   if (missingMediaIds.length > 0) {
     throw new HttpError(422, {
       code: 'missing_media',
@@ -72,8 +78,8 @@ function checkMediaIsUploaded(state: ApiState, user: User, { findings, photos }:
 /** Throws an HttpError for the first rule that `conclusion` breaks. */
 export function checkConclusionRules(state: ApiState, user: User, conclusion: Conclusion): void {
   if (conclusion.authorId !== user.id) {
-    throw new HttpError(403, {
-      code: 'forbidden',
+    throw new HttpError(422, {
+      code: 'invalid_request',
       text: 'The conclusion belongs to another inspector.',
     });
   }
@@ -84,5 +90,5 @@ export function checkConclusionRules(state: ApiState, user: User, conclusion: Co
   const code = validateRepairType(conclusion, conclusion.assignedRepairType);
   if (code) throw new HttpError(422, { code, text: 'The new repair type is not valid.' });
   checkFaultCoverage(state, conclusion);
-  checkMediaIsUploaded(state, user, conclusion);
+  checkMediaIsUploaded(state, conclusion);
 }

@@ -7,7 +7,7 @@ import type {
 } from '@/shared/api/types';
 
 import type { ApiState, StoredConclusion } from '../ApiState';
-import { HttpError, type ApiRequest, type ApiResponse } from '../http';
+import { HttpError, type ApiRequest } from '../http';
 import { checkConclusionRules } from './conclusionRules';
 
 function repeatAcceptance(
@@ -37,7 +37,11 @@ function createPendingDelivery(state: ApiState, inspectionId: string): Delivery 
   };
 }
 
-export function acceptConclusion(state: ApiState, user: User, request: ApiRequest): ApiResponse {
+export function acceptConclusion(
+  state: ApiState,
+  user: User,
+  request: ApiRequest,
+): AcceptedConclusion {
   const conclusion = request.body as Conclusion;
   if (request.headers['idempotency-key'] !== conclusion.id) {
     throw new HttpError(422, {
@@ -46,12 +50,12 @@ export function acceptConclusion(state: ApiState, user: User, request: ApiReques
     });
   }
   const stored = state.conclusions.get(conclusion.id);
-  if (stored) return { status: 200, body: repeatAcceptance(stored, user, conclusion) };
+  if (stored) return repeatAcceptance(stored, user, conclusion);
 
   checkConclusionRules(state, user, conclusion);
   const delivery = createPendingDelivery(state, conclusion.id);
   state.conclusions.set(conclusion.id, { conclusion, delivery });
-  return { status: 201, body: { serverRef: delivery.serverRef } satisfies AcceptedConclusion };
+  return { serverRef: delivery.serverRef };
 }
 
 export function listDeliveries(

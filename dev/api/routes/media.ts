@@ -1,7 +1,7 @@
 import type { UploadedMedia, User } from '@/shared/api/types';
 
 import type { ApiState } from '../ApiState';
-import { HttpError, type ApiResponse } from '../http';
+import { HttpError } from '../http';
 
 const MAX_MEDIA_BYTES = 10 * 1024 * 1024;
 const JPEG_SIGNATURE = [0xff, 0xd8, 0xff];
@@ -10,6 +10,10 @@ const MP4_SIGNATURE_OFFSET = 4;
 
 function containsAt(bytes: Uint8Array, expected: ArrayLike<number>, offset: number): boolean {
   return Array.from(expected).every((byte, index) => bytes[offset + index] === byte);
+}
+
+function areBytesEqual(left: Uint8Array, right: Uint8Array): boolean {
+  return left.length === right.length && containsAt(left, right, 0);
 }
 
 function hasFormatOfKind(bytes: Uint8Array, kind: string): boolean {
@@ -27,7 +31,7 @@ export async function uploadMedia(
   state: ApiState,
   user: User,
   form: FormData,
-): Promise<ApiResponse> {
+): Promise<UploadedMedia> {
   const mediaId = getTextField(form, 'mediaId');
   const inspectionId = getTextField(form, 'inspectionId');
   const kind = getTextField(form, 'kind');
@@ -51,27 +55,27 @@ export async function uploadMedia(
     });
   }
 
-  const body: UploadedMedia = { remoteUrl: `https://api.example.com/media/${mediaId}` };
   const stored = state.media.get(mediaId);
   if (!stored) {
     const findingId = getTextField(form, 'findingId');
     state.media.set(mediaId, { mediaId, authorId: user.id, inspectionId, findingId, kind, bytes });
-    return { status: 201, body };
-  }
-  const hasSameBytes = stored.bytes.length === bytes.length && containsAt(stored.bytes, bytes, 0);
-  if (stored.authorId !== user.id || !hasSameBytes) {
+  } else if (
+    stored.authorId !== user.id ||
+    stored.inspectionId !== inspectionId ||
+    !areBytesEqual(stored.bytes, bytes)
+  ) {
     throw new HttpError(409, {
       code: 'media_conflict',
       text: 'Another file is stored under this id.',
     });
   }
-  return { status: 200, body };
+  return { remoteUrl: `https://api.example.com/media/${mediaId}` };
 }
 
-export function downloadMedia(state: ApiState, user: User, mediaId: string): ApiResponse {
+export function downloadMedia(state: ApiState, user: User, mediaId: string): Uint8Array {
   const stored = state.media.get(mediaId);
   if (stored?.authorId !== user.id) {
     throw new HttpError(404, { code: 'not_found', text: 'The file does not exist.' });
   }
-  return { status: 200, body: stored.bytes };
+  return stored.bytes;
 }
