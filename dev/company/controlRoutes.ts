@@ -48,8 +48,12 @@ export function createControlRouter(state: CompanyState, syncServer: () => Promi
     upsertRecord(state.records.employees, 'employeeId', employee);
     response.sendStatus(204);
   });
+
+  // One at a time: a sync that read an older listing would unlist the records of a newer one.
+  let latestSync = Promise.resolve();
   router.post('/sync', async (_request, response) => {
-    await syncServer();
+    latestSync = latestSync.then(syncServer, syncServer);
+    await latestSync;
     response.sendStatus(204);
   });
 

@@ -1,9 +1,7 @@
 import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 
-import { execa } from 'execa';
-
-import { ScriptError } from './runScript';
+import { runCommand } from './runCommand';
 import { repositoryDirectory } from './stack/stackConfigs';
 
 interface ExportOptions {
@@ -23,16 +21,12 @@ export async function exportBundles(options: ExportOptions): Promise<void> {
   );
   await mkdir(cacheDirectory, { recursive: true });
 
-  const { failed } = await execa(
+  await runCommand(
     'expo',
     ['export', '--output-dir', options.outputDirectory, ...options.exportArguments],
     {
       cwd: options.projectDirectory,
       env: { EXPO_PUBLIC_API_URL: options.apiUrl, TMPDIR: cacheDirectory },
-      preferLocal: true,
-      stdio: 'inherit',
-      reject: false,
     },
   );
-  if (failed) throw new ScriptError('"expo export" failed. Its output is above.');
 }

@@ -1,7 +1,7 @@
 import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 
-import { concurrently, type ConcurrentlyCommandInput } from 'concurrently';
+import type { ConcurrentlyCommandInput } from 'concurrently';
 import waitOn from 'wait-on';
 
 import { startCompany } from '../../company/startCompany';
@@ -28,8 +28,9 @@ function createServerCommands(config: StackConfig): ConcurrentlyCommandInput[] {
   const commandsByName = {
     // Without --no-control-socket, two stacks would share one socket in the home directory.
     api: `gunicorn -k gevent -w 2 -b ${config.apiHost}:${config.ports.api} --no-control-socket "wheeltap:create_app()"`,
-    worker: 'celery -A wheeltap.worker worker --concurrency 2 --without-mingle --without-gossip',
-    beat: 'celery -A wheeltap.worker beat --schedule "$BEAT_SCHEDULE_PATH"',
+    worker:
+      'celery --quiet -A wheeltap.worker worker --concurrency 2 --without-mingle --without-gossip',
+    beat: 'celery --quiet -A wheeltap.worker beat --schedule "$BEAT_SCHEDULE_PATH"',
   };
   return Object.entries(commandsByName).map(([name, command]) => ({
     name,
@@ -52,6 +53,8 @@ export async function runStack(config: StackConfig, options: StackOptions): Prom
   await runFlask(config, ['db', 'upgrade']);
   await syncServer();
 
+  // A static import would make tsx convert this ES module to CommonJS, which breaks it.
+  const { concurrently } = await import('concurrently');
   const { result } = concurrently(
     [...createServerCommands(config), ...(options.extraCommands ?? [])],
     {
@@ -68,6 +71,7 @@ export async function runStack(config: StackConfig, options: StackOptions): Prom
   const ready = waitOn({
     resources: [`${getLocalUrl(config.ports.api)}/health/ready`],
     proxy: false,
+    simultaneous: 1,
   });
   await Promise.race([stopped, ready.then(options.onReady)]);
   await stopped;
