@@ -1,6 +1,7 @@
 import { defineConfig } from '@playwright/test';
 import which from 'which';
 
+import type { ApiImplementation } from './e2e/contract/fixtures';
 import { previewUrl, reusesDevelopmentStack } from './e2e/support/stackUrls';
 
 const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
@@ -15,7 +16,7 @@ function findChromium(): string {
   return executablePath;
 }
 
-export default defineConfig({
+export default defineConfig<object, { implementation: ApiImplementation }>({
   testDir: 'e2e',
   workers: 2,
   fullyParallel: true,
@@ -24,7 +25,8 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   reporter: 'list',
   projects: [
-    { name: 'contract', testDir: 'e2e/contract' },
+    { name: 'contract-server', testDir: 'e2e/contract', use: { implementation: 'server' } },
+    { name: 'contract-in-memory', testDir: 'e2e/contract', use: { implementation: 'in-memory' } },
     {
       name: 'app',
       testIgnore: 'contract/**',

@@ -1,0 +1,110 @@
+import { randomInt } from 'node:crypto';
+
+import type { Employee } from '@dev/data/sampleRecords';
+import { InMemoryApi } from '@dev/api/InMemoryApi';
+import { test as base } from '@playwright/test';
+import { create, type AxiosInstance } from 'axios';
+
+import type { Session, User } from '@/shared/api/types';
+
+import { apiUrl, companyUrl } from '../support/stackUrls';
+
+export type ApiImplementation = 'server' | 'in-memory';
+
+export interface Api {
+  /** Sends no token, and resolves for every status. */
+  client: AxiosInstance;
+  readLastSmsCode(phone: string): Promise<string>;
+}
+
+export interface Inspector {
+  /** Sends the inspector's token, and resolves for every status. */
+  client: AxiosInstance;
+  user: User;
+}
+
+interface WorkerFixtures {
+  implementation: ApiImplementation;
+  /** Unique to this worker, so that no other test replaces their SMS codes. */
+  employees: Record<'author' | 'colleague' | 'lockedOut', Employee>;
+  api: Api;
+  inspector: Inspector;
+  colleague: Inspector;
+}
+
+function createEmployee(displayName: string): Employee {
+  const employeeId = String(randomInt(1_000_000, 10_000_000));
+  return { employeeId, displayName, phone: `+7901${employeeId}` };
+}
+
+function connectToInMemoryApi(employees: Employee[]): Api {
+  const api = new InMemoryApi();
+  api.employees.push(...employees);
+  api.smsResendSeconds = 0;
+  return {
+    client: create({ adapter: api.adapter, validateStatus: null }),
+    readLastSmsCode: async (phone) => api.sentSms.findLast((sms) => sms.phone === phone)!.code,
+  };
+}
+
+async function connectToServer(employees: Employee[]): Promise<Api> {
+  const company = create({ baseURL: companyUrl, proxy: false });
+  for (const { employeeId, ...fields } of employees)
+    await company.put(`/employees/${employeeId}`, fields);
+  await company.post('/sync');
+  return {
+    client: create({ baseURL: apiUrl, proxy: false, validateStatus: null }),
+    async readLastSmsCode(phone) {
+      const { data } = await company.get<{ phone: string; text: string }[]>('/sms');
+      return /\d{6}/.exec(data.findLast((sms) => sms.phone === phone)!.text)![0];
+    },
+  };
+}
+
+export async function requestSmsCode(api: Api, phone: string) {
+  await api.client.post('/auth/sms/request', { phone });
+  return api.readLastSmsCode(phone);
+}
+
+async function signIn(api: Api, { phone }: Employee): Promise<Inspector> {
+  const code = await requestSmsCode(api, phone);
+  const { data } = await api.client.post<Session>('/auth/sms/verify', { phone, code });
+  return {
+    client: api.client.create({ headers: { Authorization: `Bearer ${data.accessToken}` } }),
+    user: data.user,
+  };
+}
+
+export const test = base.extend<object, WorkerFixtures>({
+  implementation: ['server', { option: true, scope: 'worker' }],
+  employees: [
+    async ({}, provide) => {
+      await provide({
+        author: createEmployee('Contract Author'),
+        colleague: createEmployee('Contract Colleague'),
+        lockedOut: createEmployee('Contract Lockout'),
+      });
+    },
+    { scope: 'worker' },
+  ],
+  api: [
+    async ({ implementation, employees }, provide) => {
+      const connect = implementation === 'server' ? connectToServer : connectToInMemoryApi;
+      await provide(await connect(Object.values(employees)));
+    },
+    { scope: 'worker' },
+  ],
+  inspector: [
+    async ({ api, employees }, provide) => provide(await signIn(api, employees.author)),
+    { scope: 'worker' },
+  ],
+  colleague: [
+    async ({ api, employees }, provide) => provide(await signIn(api, employees.colleague)),
+    { scope: 'worker' },
+  ],
+});
+
+/** For `toMatchObject` on a response. */
+export function describeError(status: number, code: string) {
+  return { status, data: { code, text: base.expect.stringMatching(/\S/) } };
+}
