@@ -1,8 +1,12 @@
+import { sql } from 'drizzle-orm';
 import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { Inspection } from '@/domain/inspection';
 import type { InspectionStatus } from '@/domain/status';
 import type { Car, Conclusion, MeasurementTemplate, Station } from '@/shared/api/types';
+
+/** SQLite uses an index on an expression only for a query that spells it the same way. */
+export const IS_FAILED = sql`status = 'failed'`;
 
 /**
  * An inspection is read and written whole, so `content` holds it and an edit is one atomic UPDATE.
@@ -22,7 +26,10 @@ export const inspections = sqliteTable(
     updatedAt: text('updated_at').notNull(),
     content: text('content', { mode: 'json' }).$type<Inspection>().notNull(),
   },
-  (table) => [index('inspections_by_status').on(table.userId, table.status, table.updatedAt)],
+  (table) => [
+    index('inspections_by_status').on(table.userId, table.status, table.updatedAt),
+    index('inspections_failed_first').on(table.userId, IS_FAILED, table.updatedAt),
+  ],
 );
 
 /** The frozen request body of a queued or failed inspection, and its retry state. */

@@ -5,6 +5,8 @@ import type { CarRepository } from '@/database/carRepository';
 import { createCatalogRepository } from '@/database/catalogRepository';
 import type { CatalogRepository } from '@/database/catalogRepository';
 import type { Database } from '@/database/createDatabase';
+import { createInspectionListRepository } from '@/database/inspectionListRepository';
+import type { InspectionListRepository } from '@/database/inspectionListRepository';
 import { createInspectionRepository } from '@/database/inspectionRepository';
 import type { InspectionListener, InspectionRepository } from '@/database/inspectionRepository';
 import { createKeyValueRepository } from '@/database/keyValueRepository';
@@ -17,6 +19,7 @@ import { queryKeys } from '@/shared/api/queryKeys';
 export interface Repositories {
   cars: CarRepository;
   catalogs: CatalogRepository;
+  inspectionList: InspectionListRepository;
   inspections: InspectionRepository;
   keyValues: KeyValueRepository;
   sendQueue: SendQueueRepository;
@@ -36,6 +39,7 @@ export function createRepositories(
   return {
     cars: createCarRepository(database),
     catalogs: createCatalogRepository(database),
+    inspectionList: createInspectionListRepository(database),
     inspections: createInspectionRepository(database, clock, publishInspection),
     keyValues: createKeyValueRepository(database),
     sendQueue: createSendQueueRepository(database, publishInspection),

@@ -25,6 +25,7 @@ CREATE TABLE `inspections` (
 );
 --> statement-breakpoint
 CREATE INDEX `inspections_by_status` ON `inspections` (`user_id`,`status`,`updated_at`);--> statement-breakpoint
+CREATE INDEX `inspections_failed_first` ON `inspections` (`user_id`,status = 'failed',`updated_at`);--> statement-breakpoint
 CREATE TABLE `key_values` (
 	`key` text PRIMARY KEY NOT NULL,
 	`value` text NOT NULL
