@@ -8,8 +8,7 @@ export interface FakePdf {
   html: string;
 }
 
-/** `rendererCrash`: the promise never settles, as when the web view's process dies. */
-export type PrintOutcome = 'pdf' | 'failure' | 'rendererCrash';
+export type PrintOutcome = 'pdf' | 'failure';
 
 export type ShareSheet = (pdf: FakePdf) => Promise<void>;
 
@@ -24,7 +23,6 @@ export class FakePdfGateway implements PdfGateway {
     const outcome = this.nextOutcome;
     this.nextOutcome = 'pdf';
     if (outcome === 'failure') return Promise.reject(new Error(`Cannot print ${fileName}`));
-    if (outcome === 'rendererCrash') return new Promise<never>(() => undefined);
     const uri = `file:///cache/reports/${fileName}`;
     this.createdPdfs.push({ uri, fileName, html: addPageMargins(html) });
     return Promise.resolve(uri);

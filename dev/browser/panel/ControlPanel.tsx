@@ -1,5 +1,7 @@
 import { type ReactElement, useEffect, useReducer } from 'react';
 
+import type { LiveUpdate } from '@/shared/api/types';
+
 import type { BrowserDevice } from '../BrowserDevice';
 import { createDeviceControls } from './deviceControls';
 
@@ -9,16 +11,19 @@ interface ControlPanelProps {
   onReset: () => void;
 }
 
+const CATALOG_UPDATE: LiveUpdate = { kind: 'catalog', id: null };
+
 /** The app also changes the device, such as through a permission prompt, so the panel polls it. */
 const POLL_INTERVAL_MS = 300;
 
 export function ControlPanel({ getDevice, onRestart, onReset }: ControlPanelProps): ReactElement {
-  const [device, readDevice] = useReducer(() => ({ current: getDevice() }), { current: undefined });
+  const [, renderAgain] = useReducer((renderCount: number) => renderCount + 1, 0);
   useEffect(() => {
-    const timer = setInterval(readDevice, POLL_INTERVAL_MS);
+    const timer = setInterval(renderAgain, POLL_INTERVAL_MS);
     return () => clearInterval(timer);
   }, []);
-  const sections = device.current ? Object.entries(createDeviceControls(device.current)) : [];
+  const device = getDevice();
+  const sections = device ? Object.entries(createDeviceControls(device)) : [];
 
   return (
     <aside aria-label="Device controls">
@@ -34,7 +39,7 @@ export function ControlPanel({ getDevice, onRestart, onReset }: ControlPanelProp
                 value={control.getSelection() ?? ''}
                 onChange={(event) => {
                   control.selectOption(event.target.value);
-                  readDevice();
+                  renderAgain();
                 }}
               >
                 <option value="" hidden>
@@ -50,7 +55,7 @@ export function ControlPanel({ getDevice, onRestart, onReset }: ControlPanelProp
       ))}
       <section>
         <h2>Actions</h2>
-        <button onClick={() => getDevice()?.push.emitMessage({ type: 'catalog' })}>
+        <button onClick={() => getDevice()?.push.emitMessage(CATALOG_UPDATE)}>
           Push “catalog changed”
         </button>
         <button onClick={onRestart}>Force-quit and reopen</button>

@@ -26,13 +26,18 @@ function determineAccess({
 
 function watchPosition(listener: (position: Position) => void): Unsubscribe {
   let restartTimer: ReturnType<typeof setTimeout> | undefined;
+  // `handle.restart()` keeps the current subscription unless the profile has changed.
+  const restartUpdates = (): void => {
+    handle.pause();
+    handle.resume();
+  };
   const handle = Location.watchPosition({
     // Android's default profile prefers Wi-Fi and cell positioning, which needs a network.
     profile: LocationProfile.OTHER_NAVIGATION,
     onPosition({ coordinates, horizontalAccuracy, timestamp, mocked }) {
       if (Platform.OS === 'ios') {
         clearTimeout(restartTimer);
-        restartTimer = setTimeout(() => handle.restart(), IOS_RESTART_DELAY_MS);
+        restartTimer = setTimeout(restartUpdates, IOS_RESTART_DELAY_MS);
       }
       listener({
         lat: coordinates.latitude,
