@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { IconName } from '@/shared/components/Icon';
+import type { IconName } from '@/shared/theme/IconName';
 import type { Tone } from '@/shared/theme/palettes';
 
 export interface AlertOptions {

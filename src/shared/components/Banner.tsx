@@ -34,9 +34,9 @@ export function Banner({
   useAnnouncement(isError ? [title, message].filter(Boolean).join('. ') : null);
   return (
     <View style={[styles.banner, { backgroundColor: tones[tone].background }, style]}>
-      <View accessible role={isError ? 'alert' : 'status'} style={styles.content}>
+      <View style={[styles.content, Boolean(message) && styles.wideContent]}>
         <Icon name={icon} size={22} tone={tone} />
-        <View style={styles.texts}>
+        <View accessible role={isError ? 'alert' : 'status'} style={styles.texts}>
           <Text variant="label" weight={message ? 'semiBold' : 'medium'} tone={tone}>
             {title}
           </Text>
@@ -59,7 +59,7 @@ export function Banner({
 }
 
 const useStyles = createStyles(({ spacing, radii, sizes }) => ({
-  // A long action label wraps onto a line of its own.
+  // The action wraps onto a line of its own when the content would get less than its flexBasis.
   banner: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -70,13 +70,14 @@ const useStyles = createStyles(({ spacing, radii, sizes }) => ({
   content: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 230,
+    flexBasis: 160,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
     paddingHorizontal: 14,
     paddingVertical: spacing.md,
   },
+  wideContent: { flexBasis: 250 },
   texts: { flex: 1, gap: 2 },
   action: {
     minHeight: sizes.touchTarget,

@@ -41,7 +41,8 @@ const useStyles = createStyles(({ colors, spacing, radii, shadows }) => ({
     backgroundColor: colors.surface,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
-    boxShadow: shadows.bar,
+    // The line separates the bar from cards in the dark theme, where a shadow does not show.
+    boxShadow: `0 -1px 0 ${colors.divider}, ${shadows.bar}`,
   },
   content: { gap: 10, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 }));

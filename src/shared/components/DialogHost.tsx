@@ -1,7 +1,8 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, View } from 'react-native';
+import { Keyboard, ScrollView, useWindowDimensions, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { useServices } from '@/services/ServicesContext';
@@ -13,6 +14,9 @@ import { Button } from './Button';
 import { IconDisc } from './IconDisc';
 import { Text } from './Text';
 import { toneIcons } from './toneIcons';
+
+const MAX_WIDTH = 380;
+const MARGIN = 20;
 
 /** Shows the first dialog of the queue in `services.dialog`. Mount it once. */
 export function DialogHost(): ReactElement | null {
@@ -31,6 +35,10 @@ function Dialog({ request }: { request: DialogRequest }): ReactElement {
   const styles = useStyles();
   const { haptics } = useServices().device;
   const { kind, title, message, tone = 'amber', icon = toneIcons[tone] } = request.content;
+  const windowSize = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const width = Math.min(MAX_WIDTH, windowSize.width - 2 * MARGIN);
+  const maxHeight = windowSize.height - insets.top - insets.bottom - 2 * MARGIN;
   const isError = kind === 'alert' && tone === 'red';
 
   useAnnouncement(title);
@@ -44,10 +52,9 @@ function Dialog({ request }: { request: DialogRequest }): ReactElement {
       visible
       onDismiss={() => request.close(false)}
       overlayAccessibilityLabel={t('controls.dismissDialog')}
-      style={styles.overlay}
-      contentContainerStyle={styles.frame}
+      contentContainerStyle={[styles.frame, { width }]}
     >
-      <View role="alertdialog" aria-modal aria-label={title} style={styles.dialog}>
+      <View role="alertdialog" aria-modal aria-label={title} style={{ maxHeight }}>
         <ScrollView contentContainerStyle={styles.content} alwaysBounceVertical={false}>
           <View style={styles.texts}>
             <IconDisc icon={icon} tone={tone} size={60} />
@@ -102,15 +109,11 @@ function DialogButtons({ request: { content, close } }: { request: DialogRequest
 }
 
 const useStyles = createStyles(({ colors, spacing, radii }) => ({
-  overlay: { alignItems: 'center', padding: spacing.xl },
   frame: {
-    width: '100%',
-    maxWidth: 380,
-    maxHeight: '100%',
+    alignSelf: 'center',
     borderRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
-  dialog: { flexShrink: 1 },
   content: { gap: spacing.md, padding: spacing.xl },
   texts: { alignItems: 'center', gap: spacing.md, paddingBottom: spacing.sm },
 }));

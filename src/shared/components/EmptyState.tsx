@@ -37,7 +37,7 @@ export function EmptyState({
 }: EmptyStateProps): ReactElement {
   const styles = useStyles();
   const { tones } = useAppTheme();
-  const fullDiscSize = useIsShortScreen() ? 104 : 144;
+  const fullDiscSize = useIsShortScreen() ? 96 : 128;
   const iconDiscSize = isCompact ? 64 : fullDiscSize;
   const discSize = illustration ? ILLUSTRATION_DISC_SIZE : iconDiscSize;
   return (

@@ -17,9 +17,9 @@ export function FieldError({ message, isCentered = false }: FieldErrorProps): Re
   useAnnouncement(message);
   if (!message) return null;
   return (
-    <View accessible role="alert" style={[styles.row, isCentered && styles.centered]}>
+    <View style={[styles.row, isCentered && styles.centered]}>
       <Icon name="alert-circle" size={18} tone="red" />
-      <Text variant="caption" weight="medium" tone="red" style={styles.message}>
+      <Text role="alert" variant="caption" weight="medium" tone="red" style={styles.message}>
         {message}
       </Text>
     </View>

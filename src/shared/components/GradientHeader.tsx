@@ -18,6 +18,11 @@ interface GradientHeaderProps {
   children?: ReactNode;
 }
 
+/** Puts a no-break space between digit groups, so that a car number wraps as one word. */
+function joinDigitGroups(text: string): string {
+  return text.replace(/(\d) (\d)/g, '$1\u00A0$2');
+}
+
 export function GradientHeader({
   title,
   onBack,
@@ -54,7 +59,7 @@ export function GradientHeader({
                   align="center"
                   maxFontSizeMultiplier={1.3}
                 >
-                  {title}
+                  {joinDigitGroups(title)}
                 </Text>
               </View>
             ) : null}

@@ -93,6 +93,7 @@ export function Keypad({
 
 function ExtraKeyButton({ label, icon, onPress, isPrimary, isDisabled }: ExtraKey): ReactElement {
   const styles = useStyles();
+  const isCompact = useIsShortScreen();
   const enabledTone = isPrimary ? 'onPrimary' : 'green';
   const tone = isDisabled ? 'secondary' : enabledTone;
   return (
@@ -106,7 +107,14 @@ function ExtraKeyButton({ label, icon, onPress, isPrimary, isDisabled }: ExtraKe
       {icon ? (
         <Icon name={icon} size={26} tone={tone} />
       ) : (
-        <Text variant="label" tone={tone} align="center" numberOfLines={1} adjustsFontSizeToFit>
+        <Text
+          variant={isCompact ? 'caption' : 'label'}
+          weight="semiBold"
+          tone={tone}
+          align="center"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
           {label}
         </Text>
       )}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { Children, type ReactElement, type ReactNode } from 'react';
 import {
   Text as NativeText,
   type TextProps as NativeTextProps,
@@ -17,6 +17,12 @@ interface TextProps extends NativeTextProps {
   align?: 'left' | 'center' | 'right';
 }
 
+function hasHyphen(children: ReactNode): boolean {
+  return Children.toArray(children).some(
+    (child) => typeof child === 'string' && child.includes('-'),
+  );
+}
+
 export function Text({
   variant = 'body',
   tone = 'default',
@@ -32,7 +38,8 @@ export function Text({
     ...(weight && { fontFamily: fontFamilies[weight] }),
     color,
     textAlign: align,
-    fontVariant: ['tabular-nums'],
+    // Inter's tabular figures also stretch the hyphen to the width of a digit.
+    fontVariant: [hasHyphen(textProps.children) ? 'proportional-nums' : 'tabular-nums'],
   };
   return <NativeText {...textProps} style={[baseStyle, style]} />;
 }
