@@ -27,6 +27,8 @@ import { createRepositories } from './createRepositories';
 import type { Repositories } from './createRepositories';
 import { createLocationTracker } from './locationTracker';
 import type { LocationTracker } from './locationTracker';
+import { createPhotoCapture } from './photoCapture/createPhotoCapture';
+import type { PhotoCapture } from './photoCapture/createPhotoCapture';
 
 /** What an entry point supplies. */
 export interface ServiceOptions {
@@ -53,6 +55,7 @@ export interface CoreServices {
 
 export interface Services extends CoreServices {
   access: Access;
+  photoCapture: PhotoCapture;
   sync: Sync;
 }
 
@@ -94,5 +97,10 @@ export function createServices({
     session,
     settings,
   };
-  return { ...core, access: createAccess(core), sync: createSync(core) };
+  return {
+    ...core,
+    access: createAccess(core),
+    photoCapture: createPhotoCapture(core),
+    sync: createSync(core),
+  };
 }

@@ -1,0 +1,3 @@
+export function FindingScreen(): null {
+  return null;
+}

@@ -1,0 +1,24 @@
+import { createStore } from 'zustand';
+import type { StoreApi } from 'zustand';
+
+import type { PhotoTarget } from '@/domain/photoTarget';
+
+import type { FinishedCapture } from './pendingCapture';
+
+export type CaptureFailure =
+  | 'permissionDenied'
+  | 'permissionBlocked'
+  | 'locationUnavailable'
+  | 'cameraFailed'
+  /** The camera opened and its result was lost. */
+  | 'interrupted';
+
+export type CaptureState =
+  | { phase: 'idle' | 'locating' | 'capturing' | 'saving' }
+  | { phase: 'failed'; failure: CaptureFailure; target: PhotoTarget }
+  /** The camera's file exists, and storing it failed. */
+  | { phase: 'unsaved'; capture: FinishedCapture };
+
+export function createCaptureStore(): StoreApi<CaptureState> {
+  return createStore<CaptureState>(() => ({ phase: 'idle' }));
+}
