@@ -4,6 +4,7 @@ import os
 from collections.abc import Mapping
 
 from apiflask import APIFlask
+from flask import abort, request
 from flask.json.provider import DefaultJSONProvider
 from flask_compress import Compress
 from flask_cors import CORS
@@ -35,12 +36,21 @@ class _JsonProvider(DefaultJSONProvider):
     ensure_ascii = False
 
 
+def _validate_json_syntax() -> None:
+    """webargs answers 500 to very deep nesting and to integers with thousands of digits."""
+    if request.method == "POST" and request.is_json and request.get_data():
+        try:
+            request.get_json()
+        except RecursionError:
+            abort(400)
+
+
 def create_app(
     environment: Mapping[str, str] = os.environ, gateways: Gateways | None = None
 ) -> APIFlask:
     """Build the app from `environment`. `gateways` replaces the real outside systems."""
     configure_logging()
-    app = APIFlask(__name__, title="Wheeltap", version="1.0.0", docs_path=None, static_folder=None)
+    app = APIFlask(__name__, title="Wheeltap", version="1.0.0", docs_path=None)
     app.json = _JsonProvider(app)
     app.config.update(
         load_config(environment), MAX_CONTENT_LENGTH=MAX_JSON_BYTES, COMPRESS_ALGORITHM="gzip"
@@ -48,6 +58,7 @@ def create_app(
 
     init_request_logging(app)
     init_errors(app)
+    app.before_request(_validate_json_syntax)
     init_openapi(app)
     init_database(app)
     Mail(app)

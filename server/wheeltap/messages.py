@@ -147,7 +147,9 @@ _MESSAGES = {
 
 
 def get_request_language() -> str:
-    return request.accept_languages.best_match(LANGUAGES, default=LANGUAGES[0])
+    # `best_match` would choose English for "ru-RU,en;q=0.5", because only "en" matches exactly.
+    requested = (tag.lower().split("-")[0] for tag in request.accept_languages.values())
+    return next((language for language in requested if language in LANGUAGES), LANGUAGES[0])
 
 
 def format_message(key: str, **parameters: object) -> str:

@@ -1,9 +1,13 @@
 """Settings of the OpenAPI document that `flask spec` writes."""
 
+from typing import Any
+
 from apiflask import APIFlask
 from apispec import APISpec
 
 from wheeltap.realtime.schemas import LiveUpdateSchema
+
+ResponseDocs = dict[int | str, Any]
 
 
 def _get_component_name(schema: object) -> str:

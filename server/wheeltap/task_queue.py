@@ -27,6 +27,7 @@ def init_celery(app: Flask) -> Celery:
         broker_connection_max_retries=None,
         broker_transport_options={"socket_connect_timeout": 2, "socket_timeout": 5},
         task_ignore_result=True,
+        task_time_limit=30 * 60,
         worker_hijack_root_logger=False,
         worker_prefetch_multiplier=1,
         beat_schedule={

@@ -28,11 +28,15 @@ class TokenClaims:
     expires_at: datetime
 
 
+def _load_key() -> jwt.Key:
+    return jwt.Key.load(current_app.config["SECRET_KEY"], _ALGORITHM)
+
+
 def issue_token(user_id: str, token_version: int) -> tuple[str, datetime]:
     """Return a token and its expiry time."""
     expires_at = (get_current_time() + TOKEN_LIFETIME).replace(microsecond=0)
     payload = {"sub": user_id, "ver": token_version, "exp": expires_at}
-    return jwt.encode(payload, current_app.config["SECRET_KEY"], _ALGORITHM), expires_at
+    return jwt.encode(payload, _load_key(), _ALGORITHM), expires_at
 
 
 def decode_token(token: str) -> TokenClaims | None:
@@ -40,7 +44,7 @@ def decode_token(token: str) -> TokenClaims | None:
     try:
         payload = jwt.decode(
             token.encode(errors="replace"),
-            current_app.config["SECRET_KEY"],
+            _load_key(),
             [_ALGORITHM],
             options={"require": ["sub", "ver", "exp"]},
         )

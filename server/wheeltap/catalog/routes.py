@@ -14,17 +14,18 @@ from wheeltap.catalog.schemas import (
 from wheeltap.catalog.whole_catalogs import get_catalog_etag, get_catalog_json
 from wheeltap.errors import ApiError
 from wheeltap.json_objects import JsonObject
+from wheeltap.openapi import ResponseDocs
 
 blueprint = APIBlueprint("catalog", __name__)
 
 # `@blueprint.output(CarSchema)` would register the component again, after CarPage has.
-_CAR_RESPONSES: JsonObject = {
+_CAR_RESPONSES: ResponseDocs = {
     "200": {"description": "The car", "content": {"application/json": {"schema": CarSchema}}},
     "404": "Accounting does not know the car",
     "422": "The number is not a valid car number",
     "503": "The car is not mirrored, and accounting cannot be asked",
 }
-_CATALOG_RESPONSES: JsonObject = {
+_CATALOG_RESPONSES: ResponseDocs = {
     "304": {"description": "The ETag in If-None-Match is current"},
     "503": "The catalog has not been mirrored yet",
 }

@@ -9,7 +9,8 @@ from wheeltap.database import db
 def get_catalog_etag(model: type[MirroredRecord]) -> str | None:
     """Return a checksum of the listed records in any order, or None when there are none."""
     checksum = func.bit_xor(func.hashtextextended(model.source_digest, 0))
-    return db.session.scalar(select(func.to_hex(checksum)).where(model.is_listed))
+    etag: str | None = db.session.scalar(select(func.to_hex(checksum)).where(model.is_listed))
+    return etag
 
 
 def get_catalog_json(model: type[MirroredRecord]) -> str:

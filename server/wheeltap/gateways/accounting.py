@@ -38,7 +38,7 @@ class AccountingGateway(HttpGateway):
     def fetch_pages(self, path: str) -> Iterator[list[object]]:
         """Yield the unvalidated records of each page of the listing at `path`."""
         cursor = None
-        seen_cursors = set()
+        seen_cursors: set[str | None] = set()
         while cursor not in seen_cursors:
             seen_cursors.add(cursor)
             response = self._send_request("GET", path, query={"cursor": cursor})

@@ -1,4 +1,5 @@
-from redis.connection import parse_url
+from urllib.parse import urlsplit
+
 from socketio import RedisManager
 
 from wheeltap.realtime.schemas import LiveUpdateSchema, UpdateKind
@@ -6,7 +7,7 @@ from wheeltap.realtime.schemas import LiveUpdateSchema, UpdateKind
 
 def get_channel_name(redis_url: str) -> str:
     """Redis pub/sub ignores database numbers, so the name includes the one in `redis_url`."""
-    return f"wheeltap-{parse_url(redis_url).get('db', 0)}"
+    return f"wheeltap-{urlsplit(redis_url).path.strip('/') or 0}"
 
 
 def get_user_room(user_id: str) -> str:

@@ -13,11 +13,15 @@ from wheeltap.media.models import MediaFile
 from wheeltap.media.schemas import MediaUploadSchema, UploadedMediaSchema
 from wheeltap.media.service import MAX_MEDIA_BYTES, is_on_disk, store_media
 from wheeltap.media.storage import get_absolute_path
+from wheeltap.openapi import ResponseDocs
 
 blueprint = APIBlueprint("media", __name__)
 
 _MULTIPART_OVERHEAD_BYTES = 64 * 1024
 _ACCOUNTING_READER = "accounting"
+_VOICE_RESPONSE: ResponseDocs = {
+    200: {"content": {"audio/mp4": {"schema": {"type": "string", "format": "binary"}}}}
+}
 
 reader_auth = HTTPTokenAuth(
     security_scheme_name="MediaReaderAuth",
@@ -58,9 +62,7 @@ def upload_media(upload: JsonObject) -> JsonObject:
 @blueprint.get("/media/<uuid:media_id>")
 @blueprint.auth_required(reader_auth)
 @blueprint.output(FileSchema(), content_type="image/jpeg")
-@blueprint.doc(
-    responses={200: {"content": {"audio/mp4": {"schema": {"type": "string", "format": "binary"}}}}}
-)
+@blueprint.doc(responses=_VOICE_RESPONSE)
 def download_media(media_id: UUID) -> Response:
     """Download a photo or a voice note."""
     media_file = db.session.get(MediaFile, media_id)

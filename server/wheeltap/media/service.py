@@ -15,19 +15,22 @@ from wheeltap.media.models import MediaFile
 from wheeltap.media.storage import get_absolute_path, write_file
 
 MAX_MEDIA_BYTES = 10 * 1024 * 1024
+_CHUNK_BYTES = 64 * 1024
 _MAX_NAME_LENGTH = 100
 
 
 def _validate_content(stream: IO[bytes], media_format: MediaFormat) -> str:
     """Check the size and format of `stream`, rewind it, and return its SHA-256."""
-    sha256 = hashlib.file_digest(stream, "sha256").hexdigest()  # type: ignore[arg-type]
+    digest = hashlib.sha256()
+    while chunk := stream.read(_CHUNK_BYTES):
+        digest.update(chunk)
     if stream.tell() > MAX_MEDIA_BYTES:
         raise ApiError(413, "payload_too_large")
     stream.seek(0)
     if not media_format.matches_content(stream):
         raise ApiError(415, "unsupported_media")
     stream.seek(0)
-    return sha256
+    return digest.hexdigest()
 
 
 def store_media(upload: JsonObject, author_id: str) -> MediaFile:

@@ -65,9 +65,10 @@ class _Connections:
         sockets = dict(self._claims_by_socket_id)
         with self._app.app_context():
             valid_claims = select_valid_claims(set(sockets.values()))
+        server = self._socketio.server  # type: ignore[attr-defined]
         for socket_id, claims in sockets.items():
             if claims not in valid_claims:
-                self._socketio.server.disconnect(socket_id, ignore_queue=True)
+                server.disconnect(socket_id, ignore_queue=True)
 
 
 def init_realtime(app: Flask) -> None:
@@ -77,7 +78,7 @@ def init_realtime(app: Flask) -> None:
         transports=["websocket"],  # type: ignore[call-arg]
         message_queue=app.config["REDIS_URL"],
         channel=get_channel_name(app.config["REDIS_URL"]),
-        cors_allowed_origins=partial(_is_origin_allowed, app.config),
+        cors_allowed_origins=partial(_is_origin_allowed, app.config),  # type: ignore[arg-type]
         max_http_buffer_size=4096,
     )
     connections = _Connections(app, socketio)

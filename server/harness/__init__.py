@@ -1,0 +1,1 @@
+"""Sample records, stand-ins and process control, shared by tests/ and bench/."""
