@@ -1,4 +1,4 @@
-import { between } from 'drizzle-orm';
+import { between, eq, sum } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import { calculateLatitudeSpan, findNearest, STATION_RADIUS_METERS } from '@/domain/geography';
@@ -6,15 +6,25 @@ import type { Coordinates } from '@/domain/geography';
 import type { FaultCode, Station } from '@/shared/api/types';
 
 import type { Database } from './createDatabase';
-import { faultCodes, stations } from './schema';
+import { catalogVersions, faultCodes, stations } from './schema';
+
+export type CatalogName = (typeof catalogVersions.$inferSelect)['name'];
+
+export interface CatalogTotals {
+  stationCount: number;
+  faultCodeCount: number;
+  sizeBytes: number;
+}
 
 export interface CatalogRepository {
   listStations(): Promise<Station[]>;
   /** The nearest station within `STATION_RADIUS_METERS`. */
   findNearestStation(origin: Coordinates): Promise<Station | null>;
   listFaultCodes(): Promise<FaultCode[]>;
-  replaceStations(items: Station[]): Promise<void>;
-  replaceFaultCodes(items: FaultCode[]): Promise<void>;
+  replaceStations(items: Station[], etag?: string | null): Promise<void>;
+  replaceFaultCodes(items: FaultCode[], etag?: string | null): Promise<void>;
+  findEtag(name: CatalogName): Promise<string | null>;
+  getTotals(): Promise<CatalogTotals>;
 }
 
 // Keeps a statement under SQLite's limit of 32,766 parameters.
@@ -26,14 +36,21 @@ export function createCatalogRepository({
   runTransaction,
 }: Database): CatalogRepository {
   function replaceRows<Table extends SQLiteTable>(
+    name: CatalogName,
     table: Table,
     items: Table['$inferInsert'][],
+    etag: string | null,
   ): Promise<void> {
+    const version = { etag, sizeBytes: new TextEncoder().encode(JSON.stringify(items)).length };
     return runTransaction(async () => {
       await orm.delete(table);
       for (let start = 0; start < items.length; start += INSERT_BATCH_SIZE) {
         await orm.insert(table).values(items.slice(start, start + INSERT_BATCH_SIZE));
       }
+      await orm
+        .insert(catalogVersions)
+        .values({ name, ...version })
+        .onConflictDoUpdate({ target: catalogVersions.name, set: version });
     });
   }
 
@@ -51,7 +68,25 @@ export function createCatalogRepository({
     },
     listFaultCodes: () =>
       runExclusive(() => orm.select().from(faultCodes).orderBy(faultCodes.code)),
-    replaceStations: (items) => replaceRows(stations, items),
-    replaceFaultCodes: (items) => replaceRows(faultCodes, items),
+    replaceStations: (items, etag = null) => replaceRows('stations', stations, items, etag),
+    replaceFaultCodes: (items, etag = null) => replaceRows('faultCodes', faultCodes, items, etag),
+    async findEtag(name) {
+      const row = await runExclusive(() =>
+        orm.select().from(catalogVersions).where(eq(catalogVersions.name, name)).get(),
+      );
+      return row?.etag ?? null;
+    },
+    getTotals: () =>
+      runExclusive(async () => {
+        const size = await orm
+          .select({ bytes: sum(catalogVersions.sizeBytes) })
+          .from(catalogVersions)
+          .get();
+        return {
+          stationCount: await orm.$count(stations),
+          faultCodeCount: await orm.$count(faultCodes),
+          sizeBytes: Number(size?.bytes ?? 0),
+        };
+      }),
   };
 }

@@ -1,4 +1,4 @@
-import { and, desc, eq, inArray } from 'drizzle-orm';
+import { and, desc, eq, inArray, ne, sql } from 'drizzle-orm';
 
 import type { Clock } from '@/device/clock/Clock';
 import type { Inspection } from '@/domain/inspection';
@@ -19,6 +19,10 @@ export interface InspectionRepository {
   findInspection(id: string): Promise<Inspection | null>;
   /** The user's latest inspection of the car that the server does not hold yet. */
   findUnsentInspection(userId: string, carNumber: string): Promise<Inspection | null>;
+  /** The inspections of every user that the server does not hold yet. */
+  listUnsentInspections(): Promise<Inspection[]>;
+  /** The distinct station codes of the user's latest `inspectionCount` inspections. */
+  listRecentStationCodes(userId: string, inspectionCount: number): Promise<string[]>;
   /** Rejects when the inspection is queued or sent. */
   editInspection(id: string, edit: InspectionEdit): Promise<Inspection>;
   /** Rejects when the inspection is queued or sent. The caller deletes its media files. */
@@ -58,6 +62,32 @@ export function createInspectionRepository(
           .get(),
       );
       return row?.content ?? null;
+    },
+
+    async listUnsentInspections() {
+      const unsent = await runExclusive(() =>
+        orm
+          .select({ content: inspections.content })
+          .from(inspections)
+          .where(ne(inspections.status, 'sent')),
+      );
+      return unsent.map(({ content }) => content);
+    },
+
+    async listRecentStationCodes(userId, inspectionCount) {
+      const recentIds = orm
+        .select({ id: inspections.id })
+        .from(inspections)
+        .where(eq(inspections.userId, userId))
+        .orderBy(desc(inspections.updatedAt))
+        .limit(inspectionCount);
+      const recent = await runExclusive(() =>
+        orm
+          .selectDistinct({ code: sql<string | null>`${inspections.content} ->> 'stationCode'` })
+          .from(inspections)
+          .where(inArray(inspections.id, recentIds)),
+      );
+      return recent.flatMap(({ code }) => code ?? []);
     },
 
     editInspection: (id, edit) =>

@@ -27,6 +27,7 @@ function buildRow(inspection: Inspection): typeof inspections.$inferInsert {
     searchText: normalizeSearchText(`${car.number} ${stationName}`),
     ...getFaultProgress(inspection),
     updatedAt,
+    deliveryState: inspection.delivery?.state ?? null,
     content: inspection,
   };
 }

@@ -3,7 +3,14 @@ import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core
 
 import type { Inspection } from '@/domain/inspection';
 import type { InspectionStatus } from '@/domain/status';
-import type { Car, Conclusion, MeasurementTemplate, Station } from '@/shared/api/types';
+import type {
+  Car,
+  Conclusion,
+  Delivery,
+  FaultReport,
+  MeasurementTemplate,
+  Station,
+} from '@/shared/api/types';
 
 /** SQLite uses an index on an expression only for a query that spells it the same way. */
 export const IS_FAILED = sql`status = 'failed'`;
@@ -24,6 +31,7 @@ export const inspections = sqliteTable(
     checkedCount: integer('checked_count').notNull(),
     faultCount: integer('fault_count').notNull(),
     updatedAt: text('updated_at').notNull(),
+    deliveryState: text('delivery_state').$type<Delivery['state']>(),
     content: text('content', { mode: 'json' }).$type<Inspection>().notNull(),
   },
   (table) => [
@@ -43,7 +51,7 @@ export const sendQueue = sqliteTable('send_queue', {
   body: text('body', { mode: 'json' }).$type<Conclusion>().notNull(),
 });
 
-/** A row exists once the server has confirmed the file. */
+/** A row exists from the server's confirmation of a file until the phone deletes its copy. */
 export const uploads = sqliteTable(
   'uploads',
   {
@@ -52,6 +60,8 @@ export const uploads = sqliteTable(
       .notNull()
       .references(() => inspections.id, { onDelete: 'cascade' }),
     remoteUrl: text('remote_url').notNull(),
+    /** When accounting received the conclusion that names the file, in the server's epoch milliseconds. */
+    deliveredAt: integer('delivered_at'),
   },
   (table) => [index('uploads_by_inspection').on(table.inspectionId)],
 );
@@ -76,10 +86,26 @@ export const faultCodes = sqliteTable('fault_codes', {
     .notNull(),
 });
 
+/** The version of each catalog above. It is written in the transaction that replaces the rows. */
+export const catalogVersions = sqliteTable('catalog_versions', {
+  name: text('name').$type<'stations' | 'faultCodes'>().primaryKey(),
+  etag: text('etag'),
+  sizeBytes: integer('size_bytes').notNull(),
+});
+
+export interface CarSummary extends Pick<Car, 'type' | 'stationName' | 'detachedAt'> {
+  faults: Pick<FaultReport, 'code' | 'title'>[];
+}
+
+/** `record` is last, so that lists skip its pages. */
 export const cars = sqliteTable('cars', {
   number: text('number').primaryKey(),
   stationCode: text('station_code').notNull(),
   fetchedAt: text('fetched_at').notNull(),
+  /** The latest download of detached cars that named this car; null when it is not in that list. */
+  listingId: text('listing_id'),
+  isLookedUp: integer('is_looked_up', { mode: 'boolean' }).notNull().default(false),
+  summary: text('summary', { mode: 'json' }).$type<CarSummary>().notNull(),
   record: text('record', { mode: 'json' }).$type<Car>().notNull(),
 });
 

@@ -24,14 +24,15 @@ export interface SessionState {
   /** Why the last session of this launch ended. */
   signOutReason: SignOutReason | null;
   loadSession(): Promise<void>;
-  /** Starts a session, or replaces the token of the current one. */
   storeSession(session: UserSession): Promise<void>;
+  /** Does nothing when the session of `accessToken` has ended since the renewal was requested. */
+  replaceToken(accessToken: string, renewed: Session): Promise<void>;
   /** Deletes the token and nothing else. */
   endSession(reason: SignOutReason): Promise<void>;
 }
 
 export function createSessionStore(secureStore: SecureStoreGateway): StoreApi<SessionState> {
-  return createStore<SessionState>((set) => ({
+  return createStore<SessionState>((set, get) => ({
     session: null,
     signOutReason: null,
 
@@ -43,6 +44,15 @@ export function createSessionStore(secureStore: SecureStoreGateway): StoreApi<Se
     async storeSession(session) {
       await secureStore.setItem('session', JSON.stringify(session));
       set({ session, signOutReason: null });
+    },
+
+    async replaceToken(accessToken, renewed) {
+      const current = get().session;
+      if (current?.accessToken !== accessToken) return;
+      // The state changes before the write, so that a sign-out during the write stays in force.
+      const session = { ...current, ...renewed };
+      set({ session });
+      await secureStore.setItem('session', JSON.stringify(session));
     },
 
     async endSession(reason) {

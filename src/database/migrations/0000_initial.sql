@@ -2,7 +2,16 @@ CREATE TABLE `cars` (
 	`number` text PRIMARY KEY NOT NULL,
 	`station_code` text NOT NULL,
 	`fetched_at` text NOT NULL,
+	`listing_id` text,
+	`is_looked_up` integer DEFAULT false NOT NULL,
+	`summary` text NOT NULL,
 	`record` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `catalog_versions` (
+	`name` text PRIMARY KEY NOT NULL,
+	`etag` text,
+	`size_bytes` integer NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `fault_codes` (
@@ -21,6 +30,7 @@ CREATE TABLE `inspections` (
 	`checked_count` integer NOT NULL,
 	`fault_count` integer NOT NULL,
 	`updated_at` text NOT NULL,
+	`delivery_state` text,
 	`content` text NOT NULL
 );
 --> statement-breakpoint
@@ -52,6 +62,7 @@ CREATE TABLE `uploads` (
 	`media_id` text PRIMARY KEY NOT NULL,
 	`inspection_id` text NOT NULL,
 	`remote_url` text NOT NULL,
+	`delivered_at` integer,
 	FOREIGN KEY (`inspection_id`) REFERENCES `inspections`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint

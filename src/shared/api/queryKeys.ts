@@ -2,6 +2,7 @@
 export const queryKeys = {
   inspection: (id: string) => ['inspection', id] as const,
   inspectionLists: ['inspectionLists'] as const,
+  sendProgress: (id: string) => ['sendProgress', id] as const,
   stations: ['stations'] as const,
   faultCodes: ['faultCodes'] as const,
   nearbyCars: ['nearbyCars'] as const,
