@@ -4,6 +4,7 @@ import type { FaultProgress, Inspection } from '@/domain/inspection';
 import { splitSearchTerms } from '@/domain/searchText';
 import { INSPECTION_STATUSES } from '@/domain/status';
 import type { InspectionStatus } from '@/domain/status';
+import type { Delivery } from '@/shared/api/types';
 
 import type { Database } from './createDatabase';
 import { inspections, IS_FAILED } from './schema';
@@ -16,6 +17,7 @@ export const MAX_STATUS_COUNT = 100;
 export interface InspectionSummary
   extends Pick<Inspection, 'id' | 'status' | 'stationName' | 'updatedAt'>, FaultProgress {
   carNumber: string;
+  deliveryState: Delivery['state'] | null;
 }
 
 export interface InspectionFilter {
@@ -41,7 +43,8 @@ export function createInspectionListRepository({
   orm,
   runExclusive,
 }: Database): InspectionListRepository {
-  const { id, status, carNumber, stationName, updatedAt, checkedCount, faultCount } = inspections;
+  const { id, status, carNumber, stationName, updatedAt, checkedCount, faultCount, deliveryState } =
+    inspections;
 
   return {
     listInspections(userId, filter, pageIndex) {
@@ -51,7 +54,16 @@ export function createInspectionListRepository({
       );
       return runExclusive(() =>
         orm
-          .select({ id, status, carNumber, stationName, updatedAt, checkedCount, faultCount })
+          .select({
+            id,
+            status,
+            carNumber,
+            stationName,
+            updatedAt,
+            checkedCount,
+            faultCount,
+            deliveryState,
+          })
           .from(inspections)
           .where(and(eq(inspections.userId, userId), statusCondition, ...termConditions))
           .orderBy(...(statusCondition ? [] : [desc(IS_FAILED)]), desc(updatedAt))

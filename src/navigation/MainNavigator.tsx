@@ -13,7 +13,7 @@ import { FindingScreen } from '@/features/finding/FindingScreen';
 import { HomeScreen } from '@/features/home/HomeScreen';
 import { OverviewScreen } from '@/features/inspection/OverviewScreen';
 import { ChangePinScreen } from '@/features/pin/ChangePinScreen';
-import { OfflineDataScreen } from '@/features/profile/OfflineDataScreen';
+import { OfflineDataScreen } from '@/features/offlineData/OfflineDataScreen';
 import { ProfileScreen } from '@/features/profile/ProfileScreen';
 import { ReportScreen } from '@/features/report/ReportScreen';
 import { useServices } from '@/services/ServicesContext';
