@@ -3,6 +3,7 @@ import { isExtraFault, revalidateVerdict, validateFinding } from './finding';
 import type { Finding, Photo, VoiceNote } from './finding';
 import { isInspectionComplete, NOT_SENT } from './inspection';
 import type { Decision, Inspection } from './inspection';
+import { LIMITS } from './limits';
 import { getNextStatus } from './status';
 
 /** A pure change of an inspection's content. The functions below each build one. */
@@ -117,6 +118,15 @@ export function setEquipmentValues(
       row.recorded.id === itemId ? { ...row, ...values } : row,
     ),
   });
+}
+
+/** Adds `step` to the stored quantity, so that every one of several quick taps counts. */
+export function stepEquipmentQuantity(itemId: string, step: number): InspectionEdit {
+  return (inspection) => {
+    const row = inspection.equipment.find(({ recorded }) => recorded.id === itemId);
+    const actualQty = Math.min(Math.max((row?.actualQty ?? 0) + step, 0), LIMITS.equipmentQuantity);
+    return setEquipmentValues(itemId, { actualQty })(inspection);
+  };
 }
 
 export function setStation(stationName: string, stationCode: string | null): InspectionEdit {
