@@ -47,6 +47,10 @@ export class FakeFileGateway implements FileGateway {
     this.store.delete(DOCUMENTS + path);
   }
 
+  hasTemporaryFile(temporaryUri: string): boolean {
+    return this.store.has(this.convertUriToKey(temporaryUri));
+  }
+
   deleteTemporaryFile(temporaryUri: string): void {
     this.store.delete(this.convertUriToKey(temporaryUri));
   }

@@ -10,6 +10,7 @@ import { PhotoViewerScreen } from '@/features/camera/PhotoViewerScreen';
 import { CarLookupScreen } from '@/features/carLookup/CarLookupScreen';
 import { DecisionScreen } from '@/features/decision/DecisionScreen';
 import { FindingScreen } from '@/features/finding/FindingScreen';
+import { useEvidenceRecovery } from '@/features/finding/useEvidenceRecovery';
 import { HomeScreen } from '@/features/home/HomeScreen';
 import { OverviewScreen } from '@/features/inspection/OverviewScreen';
 import { ChangePinScreen } from '@/features/pin/ChangePinScreen';
@@ -29,6 +30,7 @@ const Stack = createNativeStackNavigator<RootStackParams>();
 export function MainNavigator(): ReactNode {
   const { repositories } = useServices();
   const userId = useCurrentUser().id;
+  useEvidenceRecovery(userId);
   const theme = useNavigationTheme();
   const resumeState = useQuery({
     queryKey: ['resumeState', userId],

@@ -9,6 +9,7 @@ export interface FileGateway {
   getSizeBytes(path: string): number | null;
   /** Does nothing when the file does not exist. */
   deleteFile(path: string): void;
+  hasTemporaryFile(temporaryUri: string): boolean;
   /** Does nothing when the file does not exist. */
   deleteTemporaryFile(temporaryUri: string): void;
   /** Relative paths of the files directly inside `directory`; empty when it does not exist. */

@@ -33,6 +33,8 @@ export const expoFileGateway: FileGateway = {
 
   deleteFile: (path) => deleteIfExists(getDocument(path)),
 
+  hasTemporaryFile: (temporaryUri) => new File(temporaryUri).exists,
+
   deleteTemporaryFile: (temporaryUri) => deleteIfExists(new File(temporaryUri)),
 
   listFiles(path) {

@@ -15,6 +15,8 @@ export type CaptureFailure =
 
 export type CaptureState =
   | { phase: 'idle' | 'locating' | 'capturing' | 'saving' }
+  /** The user closed the system camera without a photo. */
+  | { phase: 'cancelled' }
   | { phase: 'failed'; failure: CaptureFailure; target: PhotoTarget }
   /** The camera's file exists, and storing it failed. */
   | { phase: 'unsaved'; capture: FinishedCapture };

@@ -50,7 +50,13 @@ export function createPhotoCapture(services: CoreServices): PhotoCapture {
     setState(nextState);
   }
 
+  function requestRetake(capture: PendingCapture): Promise<void> {
+    return endCapture(capture, { phase: 'failed', failure: 'interrupted', target: capture });
+  }
+
   async function saveCapture(capture: FinishedCapture): Promise<void> {
+    // The system can empty the cache while a photo waits to be saved.
+    if (!files.hasTemporaryFile(capture.temporaryUri)) return requestRetake(capture);
     setState({ phase: 'saving' });
     try {
       await storePendingCapture(keyValues, capture);
@@ -65,9 +71,7 @@ export function createPhotoCapture(services: CoreServices): PhotoCapture {
 
   function saveOrRequestRetake(capture: PendingCapture, uri: string | null): Promise<void> {
     openCapture = null;
-    return uri
-      ? saveCapture({ ...capture, temporaryUri: uri })
-      : endCapture(capture, { phase: 'failed', failure: 'interrupted', target: capture });
+    return uri ? saveCapture({ ...capture, temporaryUri: uri }) : requestRetake(capture);
   }
 
   async function openCamera(capture: PendingCapture): Promise<void> {
@@ -84,12 +88,12 @@ export function createPhotoCapture(services: CoreServices): PhotoCapture {
     } finally {
       openCapture = null;
     }
-    if (!temporaryUri) return endCapture(capture, { phase: 'idle' });
+    if (!temporaryUri) return endCapture(capture, { phase: 'cancelled' });
     return saveCapture({ ...capture, temporaryUri, takenAt: getTimestamp(clock) });
   }
 
   async function takePhoto(userId: string, target: PhotoTarget): Promise<void> {
-    if (!['idle', 'failed'].includes(store.getState().phase)) return;
+    if (!['idle', 'cancelled', 'failed'].includes(store.getState().phase)) return;
     const locatingState = setState({ phase: 'locating' });
     const permission = await camera.requestPermission();
     const fix =

@@ -1,0 +1,118 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { useStore } from 'zustand';
+
+import { isExtraFault } from '@/domain/finding';
+import { removeExtraFinding } from '@/domain/inspectionEdits';
+import { isEditable } from '@/domain/status';
+import { LowStorageBanner } from '@/features/camera/LowStorageBanner';
+import { useVoiceRecorder } from '@/features/voiceNotes/useVoiceRecorder';
+import { useServices } from '@/services/ServicesContext';
+import { GradientHeader } from '@/shared/components/GradientHeader';
+import { IconButton } from '@/shared/components/IconButton';
+import { Screen } from '@/shared/components/Screen';
+import { useDeleteEvidence } from '@/shared/hooks/useDeleteEvidence';
+import { useInspection } from '@/shared/hooks/useInspection';
+
+import { CommentCard } from './CommentCard';
+import { DescriptionField } from './DescriptionField';
+import { FaultSummary } from './FaultSummary';
+import { FormScrollView } from './FormScrollView';
+import { PhotosField } from './PhotosField';
+import { ReadingField } from './ReadingField';
+import { ReadOnlyBar } from './ReadOnlyBar';
+import { SaveBar } from './SaveBar';
+import { useCloseEditor } from './useCloseEditor';
+import { useFindingForm } from './useFindingForm';
+import type { OpenedFinding } from './useOpenedFinding';
+
+/** Edits a reported or an extra fault. */
+export function FindingEditor({
+  inspectionId,
+  finding,
+  repeatSource,
+}: OpenedFinding): ReactElement {
+  const { t } = useTranslation('finding');
+  const navigation = useNavigation();
+  const { haptics } = useServices().device;
+  // Draft and ready are one value here, so that a keystroke that switches them renders nothing.
+  const { data: lockedStatus } = useInspection(inspectionId, ({ status }) =>
+    isEditable(status) ? null : status,
+  );
+  const { form, hasUnsavedValues, submitForm } = useFindingForm(inspectionId, finding);
+  const recorder = useVoiceRecorder(inspectionId, finding.id);
+  const hasUnsavedRecording = useStore(recorder.store, ({ phase }) => phase === 'unsaved');
+  const closeEditor = useCloseEditor(hasUnsavedValues || hasUnsavedRecording);
+  const deleteEvidence = useDeleteEvidence(inspectionId);
+
+  const { control } = form;
+  const ids = { inspectionId, findingId: finding.id };
+  const isExtra = isExtraFault(finding);
+  const isReadOnly = Boolean(lockedStatus);
+
+  async function saveAndClose(): Promise<void> {
+    Keyboard.dismiss();
+    if (!(await recorder.finishRecording())) return;
+    const result = await submitForm();
+    if (result === 'invalid') haptics.play('error');
+    if (result !== 'saved') return;
+    haptics.play('success');
+    closeEditor();
+  }
+
+  async function deleteAndClose(): Promise<void> {
+    await recorder.finishRecording();
+    const question = { title: t('deleteExtra.title'), message: t('deleteExtra.message') };
+    if (await deleteEvidence(question, removeExtraFinding(finding.id))) closeEditor();
+  }
+
+  return (
+    <Screen>
+      <GradientHeader
+        title={isExtra ? t('extraTitle') : t('title', { code: finding.faultCode })}
+        onBack={navigation.goBack}
+        right={
+          isExtra &&
+          !isReadOnly && (
+            <IconButton
+              icon="trash-can-outline"
+              variant="onGradient"
+              label={t('deleteExtra.label')}
+              onPress={() => void deleteAndClose()}
+            />
+          )
+        }
+      />
+      <FormScrollView>
+        {!isReadOnly && <LowStorageBanner />}
+        <FaultSummary finding={finding} repeatSource={repeatSource} />
+        {isExtra && <DescriptionField control={control} isReadOnly={isReadOnly} />}
+        {finding.templates.map((template, index) => (
+          <ReadingField
+            key={template.id}
+            control={control}
+            template={template}
+            index={index}
+            isExtraFault={isExtra}
+            isReadOnly={isReadOnly}
+          />
+        ))}
+        <PhotosField {...ids} form={form} recorder={recorder} />
+        <CommentCard {...ids} control={control} recorder={recorder} isReadOnly={isReadOnly} />
+      </FormScrollView>
+      {isReadOnly ? (
+        <ReadOnlyBar finding={finding} isSent={lockedStatus === 'sent'} />
+      ) : (
+        <SaveBar
+          control={control}
+          finding={finding}
+          recorder={recorder}
+          hasUnsavedValues={hasUnsavedValues}
+          onSave={() => void saveAndClose()}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,124 @@
+import { createStore } from 'zustand';
+import type { StoreApi } from 'zustand';
+
+import type { RecordedAudio, Recording, RecordingProgress } from '@/device/audio/AudioGateway';
+import { addVoiceNote } from '@/domain/inspectionEdits';
+import { LIMITS } from '@/domain/limits';
+import { getVoiceNotePath } from '@/domain/mediaPaths';
+import type { Services } from '@/services/createServices';
+import { showWriteFailure } from '@/services/showWriteFailure';
+
+import { deleteRecordingMarker, storeRecordingMarker } from './recordingMarker';
+
+type RecordingFailure = 'permissionDenied' | 'permissionBlocked' | 'recordingFailed';
+
+interface RecorderState extends RecordingProgress {
+  /** `unsaved`: the recording is complete, and storing it failed. */
+  phase: 'idle' | 'starting' | 'recording' | 'saving' | 'unsaved';
+  failure: RecordingFailure | null;
+}
+
+export interface VoiceRecorder {
+  store: StoreApi<RecorderState>;
+  startRecording(): void;
+  /** Stops and stores the recording, or stores an unsaved one. Resolves to false if it stays unsaved. */
+  finishRecording(): Promise<boolean>;
+}
+
+export interface RecorderOwner {
+  userId: string;
+  inspectionId: string;
+  findingId: string;
+}
+
+interface Take extends RecordedAudio {
+  id: string;
+}
+
+const IDLE_STATE: RecorderState = { phase: 'idle', failure: null, durationSec: 0, level: 0 };
+
+export function createVoiceRecorder(
+  services: Services,
+  { userId, inspectionId, findingId }: RecorderOwner,
+): VoiceRecorder {
+  const { audio, crypto, files, haptics } = services.device;
+  const store = createStore<RecorderState>(() => IDLE_STATE);
+  let recording: Recording | null = null;
+  let unsavedTake: Take | null = null;
+  let isStopRequested = false;
+  /** Settles when the phase is `idle` or `unsaved` again. */
+  let activeTask = Promise.resolve();
+
+  async function endAttempt(failure: RecordingFailure | null): Promise<void> {
+    await deleteRecordingMarker(services, userId);
+    store.setState({ ...IDLE_STATE, failure });
+  }
+
+  async function saveTake(take: Take): Promise<void> {
+    store.setState({ phase: 'saving' });
+    const path = getVoiceNotePath(inspectionId, take.id);
+    const durationSec = Math.min(Math.ceil(take.durationSec), LIMITS.voiceNoteDurationSec);
+    try {
+      // An earlier attempt may have moved the file and failed on the record.
+      if (files.getSizeBytes(path) === null) await files.moveToDocuments(take.temporaryUri, path);
+      const edit = addVoiceNote(findingId, { id: take.id, path, durationSec });
+      await services.repositories.inspections.editInspection(inspectionId, edit);
+    } catch (error) {
+      unsavedTake = take;
+      store.setState({ phase: 'unsaved' });
+      return showWriteFailure(services, error);
+    }
+    haptics.play('success');
+    await endAttempt(null);
+  }
+
+  async function recordTake(): Promise<Take | null> {
+    try {
+      recording = await audio.startRecording(LIMITS.voiceNoteDurationSec, store.setState);
+      store.setState({ phase: 'recording' });
+      if (isStopRequested) recording.stop();
+      return { ...(await recording.result), id: crypto.createUuid() };
+    } catch {
+      return null;
+    } finally {
+      recording = null;
+    }
+  }
+
+  async function recordAndSave(): Promise<void> {
+    const permission = await audio.requestPermission();
+    if (permission === 'denied') return endAttempt('permissionDenied');
+    if (permission === 'blocked') return endAttempt('permissionBlocked');
+    if (isStopRequested) return endAttempt(null);
+    try {
+      await storeRecordingMarker(services, userId);
+    } catch (error) {
+      store.setState(IDLE_STATE);
+      return showWriteFailure(services, error);
+    }
+    const take = await recordTake();
+    return take ? saveTake(take) : endAttempt('recordingFailed');
+  }
+
+  return {
+    store,
+
+    startRecording() {
+      if (store.getState().phase !== 'idle') return;
+      isStopRequested = false;
+      store.setState({ ...IDLE_STATE, phase: 'starting' });
+      activeTask = recordAndSave();
+    },
+
+    async finishRecording() {
+      isStopRequested = true;
+      recording?.stop();
+      if (unsavedTake) {
+        activeTask = saveTake(unsavedTake);
+        unsavedTake = null;
+      }
+      await activeTask;
+      return unsavedTake === null;
+    },
+  };
+}

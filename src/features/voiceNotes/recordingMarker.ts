@@ -1,0 +1,31 @@
+import { z } from 'zod';
+
+import type { Services } from '@/services/createServices';
+
+function getMarkerKey(userId: string): string {
+  return `unfinishedRecording:${userId}`;
+}
+
+/** The marker exists from before the recorder starts until the voice note's record exists. */
+export function storeRecordingMarker({ repositories }: Services, userId: string): Promise<void> {
+  return repositories.keyValues.setValue(getMarkerKey(userId), true);
+}
+
+/** Never rejects: a marker that stays behind causes at most a needless report. */
+export function deleteRecordingMarker({ repositories }: Services, userId: string): Promise<void> {
+  return repositories.keyValues.deleteValue(getMarkerKey(userId)).catch(() => undefined);
+}
+
+/** Deletes what a force-quit during a recording left, and tells the user who was recording. */
+export async function reportLostRecording(services: Services, userId: string): Promise<void> {
+  const { device, dialog, i18n, repositories } = services;
+  device.audio.deleteUnfinishedRecordings();
+  if (!(await repositories.keyValues.getValue(getMarkerKey(userId), z.boolean()))) return;
+  await dialog.getState().alert({
+    tone: 'amber',
+    icon: 'microphone-off',
+    title: i18n.t('voice.lost.title', { ns: 'finding' }),
+    message: i18n.t('voice.lost.message', { ns: 'finding' }),
+  });
+  await deleteRecordingMarker(services, userId);
+}

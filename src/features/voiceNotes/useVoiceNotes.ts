@@ -1,0 +1,11 @@
+import type { VoiceNote } from '@/domain/finding';
+import { findFinding } from '@/domain/photoTarget';
+import { useInspection } from '@/shared/hooks/useInspection';
+
+export function useVoiceNotes(inspectionId: string, findingId: string): VoiceNote[] {
+  const { data } = useInspection(
+    inspectionId,
+    (inspection) => findFinding(inspection, findingId)?.voiceNotes ?? [],
+  );
+  return data ?? [];
+}
