@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
 import { AccessFlow } from '@/features/access/AccessFlow';
+import { CrashBoundary } from '@/features/startup/CrashBoundary';
 import { Startup } from '@/features/startup/Startup';
 import { MainNavigator } from '@/navigation/MainNavigator';
 import type { Services } from '@/services/createServices';
-import { DialogHost } from '@/shared/components/DialogHost';
 
 import { AppProviders } from './AppProviders';
 
@@ -12,10 +12,11 @@ export function App({ services }: { services: Services }): ReactNode {
   return (
     <AppProviders services={services}>
       <Startup>
-        <AccessFlow>
-          <MainNavigator />
-        </AccessFlow>
-        <DialogHost />
+        <CrashBoundary>
+          <AccessFlow>
+            <MainNavigator />
+          </AccessFlow>
+        </CrashBoundary>
       </Startup>
     </AppProviders>
   );

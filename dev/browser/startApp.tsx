@@ -1,5 +1,5 @@
 import { registerRootComponent } from 'expo';
-import { TextInput } from 'react-native';
+import { BackHandler, TextInput } from 'react-native';
 
 import { App } from '@/App';
 import { createServices } from '@/services/createServices';
@@ -14,6 +14,8 @@ export async function startApp(): Promise<void> {
 
   // The bottom sheet's text input calls this method, which react-native-web lacks.
   Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+  // A browser has no Android Back button, and react-native-web logs an error for each listener.
+  BackHandler.addEventListener = () => ({ remove: () => undefined });
 
   const device = await createBrowserDevice();
   const services = createServices({

@@ -69,7 +69,7 @@ export function createServices({
   const database = createDatabase(device.sql);
   const queryClient = createQueryClient();
   const repositories = createRepositories(database, device.clock, queryClient);
-  const session = createSessionStore(device.secureStore);
+  const session = createSessionStore(device.secureStore, repositories.keyValues);
   const settings = createSettingsStore(repositories.keyValues, device.appInfo.languageCode);
 
   const i18n = createI18n(settings.getState().language);

@@ -41,7 +41,8 @@ export function createHttpClient(options: HttpClientOptions): AxiosInstance {
   // Synchronous, so that a request carries the token of the user who was signed in when it was made.
   client.interceptors.request.use(
     (config) => {
-      config.headers.set('Accept-Language', options.getLanguage());
+      // `false` keeps a language that the request names itself.
+      config.headers.set('Accept-Language', options.getLanguage(), false);
       config.headers.set('Authorization', getAuthorization());
       return config;
     },
