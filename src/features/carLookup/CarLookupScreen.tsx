@@ -1,0 +1,108 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { isValidCarNumber } from '@/domain/carNumber';
+import type { ScreenProps } from '@/navigation/routes';
+import { Button } from '@/shared/components/Button';
+import { GradientHeader } from '@/shared/components/GradientHeader';
+import { Keypad } from '@/shared/components/Keypad';
+import { Screen } from '@/shared/components/Screen';
+import { useIsShortScreen } from '@/shared/hooks/useIsShortScreen';
+import { createStyles } from '@/shared/theme/createStyles';
+
+import { CarNumberCard } from './CarNumberCard';
+import { NearbyCarList } from './NearbyCarList';
+import { StartStatus } from './StartStatus';
+import { UnsentInspectionSheet } from './UnsentInspectionSheet';
+import { useCarNumberForm } from './useCarNumberForm';
+import { useStartInspection } from './useStartInspection';
+
+export function CarLookupScreen({ navigation }: ScreenProps<'CarLookup'>): ReactElement {
+  const { t } = useTranslation(['carLookup', 'common']);
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isShortScreen = useIsShortScreen();
+  const { state, lookUpCar, startNewInspection, resetState } = useStartInspection(openOverview);
+  const form = useCarNumberForm(resetState);
+  const isRunning = state.kind === 'running';
+  const isValid = isValidCarNumber(form.digits);
+
+  function openOverview(inspectionId: string): void {
+    navigation.replace('Overview', { inspectionId });
+  }
+
+  function pickCar(carNumber: string): void {
+    form.setDigits(carNumber);
+    lookUpCar(carNumber);
+  }
+
+  const canRetry = state.kind === 'failed' && state.failure !== 'notFound';
+  const submit = canRetry ? state.retry : () => void form.submitNumber(lookUpCar);
+  const pasteKey = { label: t('paste'), onPress: () => void form.pasteNumber() };
+  const startKey = {
+    label: t(canRetry ? 'common:buttons.retry' : 'startKey'),
+    isPrimary: true,
+    onPress: submit,
+  };
+
+  return (
+    <Screen>
+      <GradientHeader title={t('title')} onBack={navigation.goBack} />
+      <View style={styles.field}>
+        <CarNumberCard digits={form.digits} error={form.error} />
+      </View>
+      <View style={styles.results}>
+        {isRunning || state.kind === 'failed' ? (
+          <ScrollView tabIndex={0} contentContainerStyle={styles.status}>
+            <StartStatus state={state} />
+          </ScrollView>
+        ) : (
+          <NearbyCarList digits={form.digits} onPick={pickCar} />
+        )}
+      </View>
+      <View style={[styles.controls, { marginBottom: insets.bottom }]}>
+        <Keypad
+          onDigit={form.appendDigit}
+          onBackspace={form.deleteLastDigit}
+          onClear={() => form.setDigits('')}
+          // A short screen has no room for the button, so a valid number turns Paste into Start.
+          extraKey={isShortScreen && isValid ? startKey : pasteKey}
+          isDisabled={isRunning}
+        />
+        {!isShortScreen && (
+          <Button
+            label={t(canRetry ? 'common:buttons.retry' : 'start')}
+            variant={isValid ? 'primary' : 'neutral'}
+            isLoading={isRunning}
+            onPress={submit}
+          />
+        )}
+      </View>
+      {state.kind === 'unsent' && (
+        <UnsentInspectionSheet
+          inspection={state.inspection}
+          onClose={resetState}
+          onContinue={() => {
+            resetState();
+            openOverview(state.inspection.id);
+          }}
+          onStartNew={() => startNewInspection(state.inspection.car.number)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  field: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+  results: { flex: 1 },
+  status: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+  controls: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+  },
+}));

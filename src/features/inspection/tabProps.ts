@@ -1,0 +1,5 @@
+export interface TabProps {
+  inspectionId: string;
+  /** True while the inspection is queued or sent. */
+  isReadOnly: boolean;
+}
