@@ -17,7 +17,7 @@ export async function exportBundles(options: ExportOptions): Promise<void> {
   const cacheDirectory = path.join(
     repositoryDirectory,
     'node_modules/.cache/metro',
-    encodeURIComponent(options.apiUrl),
+    options.apiUrl.replace(/\W+/g, '-'),
   );
   await mkdir(cacheDirectory, { recursive: true });
 
