@@ -146,6 +146,11 @@ module.exports = defineConfig([
   },
   {
     files: ['dev/testing/**/*.js'],
-    languageOptions: { globals: { jest: 'readonly' } },
+    languageOptions: { globals: { jest: 'readonly', afterEach: 'readonly' } },
+  },
+  {
+    files: ['e2e/**'],
+    // Playwright requires a fixture's first parameter to be an object pattern.
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
   },
 ]);

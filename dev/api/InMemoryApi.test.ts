@@ -50,7 +50,7 @@ describe('interceptRequests', () => {
     const controller = new AbortController();
     api.interceptRequests(async () => {
       controller.abort();
-      return 'hang';
+      return 'hang' as const;
     });
 
     await expect(client.get('/stations', { signal: controller.signal })).rejects.toMatchObject({
