@@ -29,11 +29,15 @@ export interface SignedInApp extends TestApp {
 }
 
 /** The real services on a fake device and the in-memory API, neither loaded nor started. */
-export function createTestApp(device = createFakeDevice(), api = new InMemoryApi()): TestApp {
+export function createTestApp(
+  device = createFakeDevice(),
+  api = new InMemoryApi(),
+  adapter = api.adapter,
+): TestApp {
   const services = createServices({
     device,
     apiUrl: 'https://api.example.com',
-    httpAdapter: createNetworkBoundAdapter(device.network, api.adapter),
+    httpAdapter: createNetworkBoundAdapter(device.network, adapter),
     liveUpdates: createNetworkBoundLiveUpdates(api.liveUpdates, device.network),
   });
   // A finite gcTime starts a timer that keeps the process alive.
@@ -45,7 +49,8 @@ export function createTestApp(device = createFakeDevice(), api = new InMemoryApi
   return { api, device, services };
 }
 
-async function startTestApp(app: TestApp, phone: string | null): Promise<SignedInApp> {
+/** A null `phone` keeps the session that the device has stored. */
+export async function startTestApp(app: TestApp, phone: string | null): Promise<SignedInApp> {
   const { api, services } = app;
   await loadServices(services);
   if (phone) await services.session.getState().storeSession({ ...api.createSession(phone), phone });
