@@ -1,0 +1,138 @@
+import { expect } from '@playwright/test';
+import type { Page } from '@playwright/test';
+
+import { SAMPLE_FIX, buildInspection, completeInspection } from '@dev/testing/sampleData';
+
+import { readLastSmsCode } from '../support/company';
+import { test } from '../support/fixtures';
+import { launchApp, launchSignedIn, PIN, relaunchApp, typePin } from '../support/launch';
+import { reviewState } from '../support/reviewState';
+import { seedInspection } from '../support/seedInspection';
+import { registerPhone, submitNewPin, submitPhone } from '../support/signIn';
+
+async function reviewWhenShown(page: Page, text: string, name: string) {
+  await expect(page.getByText(text).last()).toBeVisible({ timeout: 30_000 });
+  await reviewState(page, name);
+}
+
+function pressButton(page: Page, name: string) {
+  return page.getByRole('button', { name }).last().click();
+}
+
+test('sign-in', async ({ page }) => {
+  const phone = await registerPhone();
+  await launchApp(page);
+  await reviewWhenShown(page, 'Sign in by phone', 'sign-in-phone');
+
+  await submitPhone(page, '8900555');
+  await reviewWhenShown(page, 'Enter the full number', 'sign-in-incomplete-phone');
+  await submitPhone(page, '+7 999 000 00 01');
+  await reviewWhenShown(page, 'Number not registered', 'sign-in-not-employee');
+
+  await submitPhone(page, phone);
+  await reviewWhenShown(page, 'Enter the code', 'sign-in-code');
+  const code = await readLastSmsCode(phone);
+  await page.getByLabel('Code from SMS').fill(code === '481207' ? '481208' : '481207');
+  await reviewWhenShown(page, 'Incorrect code', 'sign-in-wrong-code');
+});
+
+test('PIN set-up and release notes', async ({ page, session }) => {
+  await launchApp(page);
+  await page.evaluate((value) => window.wheeltapDev.services.access.signIn(value), session);
+  await reviewWhenShown(page, 'Create a PIN', 'pin-setup');
+
+  await submitNewPin(page, PIN);
+  await typePin(page, '12356');
+  await reviewWhenShown(page, 'Repeat the PIN', 'pin-repeat');
+  await pressButton(page, 'Continue');
+  await reviewWhenShown(page, 'don’t match', 'pin-mismatch');
+
+  await submitNewPin(page, PIN);
+  await submitNewPin(page, PIN);
+  await reviewWhenShown(page, 'What’s new', 'release-notes');
+});
+
+test('PIN entry', async ({ page, session }) => {
+  await launchSignedIn(page, session);
+  await relaunchApp(page);
+  await typePin(page, '00');
+  await reviewWhenShown(page, 'Enter your PIN', 'pin-entry');
+
+  await pressButton(page, 'Forgot PIN');
+  await reviewWhenShown(page, 'Forgot your PIN?', 'sign-in-forgot-pin');
+  await pressButton(page, 'Back to PIN');
+
+  await typePin(page, '0000'.repeat(4));
+  await reviewWhenShown(page, '1 attempt left', 'pin-last-attempt');
+  await typePin(page, '0000');
+  await reviewWhenShown(page, 'Wrong PIN entered five times', 'sign-in-pin-attempts');
+});
+
+test('location gate', async ({ page, session }) => {
+  await launchSignedIn(page, session, { location: { access: 'undetermined', position: null } });
+  await reviewWhenShown(page, 'Allow location', 'gate-not-asked');
+
+  for (const [access, text, name] of [
+    ['denied', 'Location is needed', 'gate-denied'],
+    ['approximate', 'Precise location is needed', 'gate-approximate'],
+    ['servicesOff', 'Location is turned off', 'gate-services-off'],
+    ['granted', 'Finding your location', 'gate-searching'],
+  ] as const) {
+    await page.evaluate(async (value) => {
+      window.wheeltapDev.device.location.setAccess(value);
+      await window.wheeltapDev.services.location.checkAccess();
+    }, access);
+    await reviewWhenShown(page, text, name);
+  }
+  await reviewWhenShown(page, 'Location unavailable', 'gate-timed-out');
+});
+
+test('Profile', async ({ page, session }) => {
+  await launchSignedIn(page, session);
+  await pressButton(page, 'Profile');
+  await reviewWhenShown(page, 'Employee ID', 'profile');
+
+  for (const [row, text, name] of [
+    ['Language', 'Русский', 'profile-language'],
+    ['Appearance', 'Follows the phone', 'profile-appearance'],
+    ['What’s new', 'as a PDF', 'profile-release-notes'],
+  ] as const) {
+    await pressButton(page, row);
+    await reviewWhenShown(page, text, name);
+    await pressButton(page, 'Close');
+  }
+
+  await pressButton(page, 'Change PIN');
+  await reviewWhenShown(page, 'Current PIN', 'change-pin');
+});
+
+test('signing out offline with a queued inspection', async ({ page, session }) => {
+  const inspection = completeInspection(buildInspection());
+  await launchSignedIn(page, session, { network: { isConnected: false } });
+  await seedInspection(page, inspection);
+  await page.evaluate(
+    ([id, fix]) =>
+      window.wheeltapDev.services.sync.sendInspection(id, {
+        conclusionFix: fix,
+        concludedAt: fix.capturedAt,
+        acknowledgedContradictions: [],
+      }),
+    [inspection.id, SAMPLE_FIX] as const,
+  );
+  await pressButton(page, 'Profile');
+
+  await pressButton(page, 'What’s new');
+  await reviewWhenShown(page, 'aren’t on this phone yet', 'profile-release-notes-offline');
+  await pressButton(page, 'Close');
+
+  await pressButton(page, 'Sign out');
+  await reviewWhenShown(page, '1 inspection is still queued', 'profile-sign-out');
+  await pressButton(page, 'Sign out anyway');
+  await submitPhone(page, session.phone);
+  await reviewWhenShown(page, 'No network', 'sign-in-offline');
+});
+
+test('start-up failure', async ({ page }) => {
+  await launchApp(page, { secureStore: { isAvailable: false } });
+  await reviewWhenShown(page, 'Couldn’t read your sign-in', 'startup-failure');
+});
