@@ -46,6 +46,8 @@ export const test = base.extend<object, WorkerFixtures>({
         message.location().url.startsWith(apiUrl);
       if (message.type() === 'error' && !isResponseLog) errors.push(message.text());
     });
+    // Metro's hot reload would restart the app whenever a source file is saved during the test.
+    await page.routeWebSocket(/\/(hot|message)(\?|$)/, () => undefined);
     await provide(page);
     expect(errors).toEqual([]);
   },

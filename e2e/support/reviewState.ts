@@ -28,6 +28,10 @@ async function applySettings(page: Page, appearance: 'light' | 'dark', language:
     async (settings) => {
       window.wheeltapDev.services.settings.setState(settings);
       await new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
+      // Paper's touchables fade their background color on the web.
+      for (const animation of document.getAnimations()) {
+        if (animation instanceof CSSTransition) animation.finish();
+      }
     },
     { appearance, language },
   );
