@@ -1,3 +1,5 @@
+import isEqual from 'fast-deep-equal';
+
 import type { Car, RepairType } from '@/shared/api/types';
 
 import type { Finding } from './finding';
@@ -29,7 +31,7 @@ export type CarChange =
   | { kind: RecordChangeKind };
 
 function hasChangedFields<Value>(before: Value, after: Value, fields: (keyof Value)[]): boolean {
-  return fields.some((field) => JSON.stringify(before[field]) !== JSON.stringify(after[field]));
+  return fields.some((field) => !isEqual(before[field], after[field]));
 }
 
 function getFindingChangeKind(

@@ -95,14 +95,16 @@ export function CarLookupScreen({ navigation }: ScreenProps<'CarLookup'>): React
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const useStyles = createStyles(({ colors, spacing }) => ({
   field: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
   results: { flex: 1 },
   status: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
   controls: {
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
-    paddingTop: spacing.sm,
+    paddingTop: 10,
     paddingBottom: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
   },
 }));

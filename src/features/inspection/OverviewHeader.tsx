@@ -50,7 +50,10 @@ export function OverviewHeader({ fields, collapse }: OverviewHeaderProps): React
   const overlapStyle = useAnimatedStyle(() => ({
     marginBottom: collapsedHeight.get() - collapsibleHeight,
   }));
-  const detailsStyle = useAnimatedStyle(() => ({ marginTop: -collapsedHeight.get() }));
+  const detailsStyle = useAnimatedStyle(() => ({
+    marginTop: -collapsedHeight.get(),
+    opacity: 1 - collapsedHeight.get() / Math.max(collapsibleHeight, 1),
+  }));
 
   return (
     <Animated.View style={[styles.header, overlapStyle]}>

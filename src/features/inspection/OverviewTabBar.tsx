@@ -2,7 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useEffect, useRef } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useSavePdf } from '@/features/report/useSavePdf';
 import { BottomBar } from '@/shared/components/BottomBar';
@@ -14,6 +14,9 @@ import { createStyles } from '@/shared/theme/createStyles';
 
 import { DecisionPanel } from './DecisionPanel';
 import type { TabProps } from './tabProps';
+
+/** The window width that the three Russian labels need at 100% font scale. */
+const LABELS_MIN_WINDOW_WIDTH = 300;
 
 const TABS = [
   { name: 'Faults', icon: 'alert-circle-outline' },
@@ -31,6 +34,7 @@ export function OverviewTabBar({
 }: OverviewTabBarProps): ReactElement {
   const { t } = useTranslation('inspection');
   const styles = useStyles();
+  const maxLabelScale = Math.max(1, useWindowDimensions().width / LABELS_MIN_WINDOW_WIDTH);
   const { savePdf, isSaving } = useSavePdf(inspectionId);
 
   // Send makes the inspection read-only, and the first tab shows how sending goes.
@@ -48,7 +52,7 @@ export function OverviewTabBar({
           icon="file-pdf-box"
           label={t('panel.savePdf')}
           isLoading={isSaving}
-          onPress={() => void savePdf()}
+          onPress={savePdf}
         />
       ) : (
         <DecisionPanel inspectionId={inspectionId} />
@@ -69,7 +73,12 @@ export function OverviewTabBar({
               <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
                 <Icon name={icon} size={22} tone={tone} />
               </View>
-              <Text variant="caption" weight="semiBold" tone={tone} maxFontSizeMultiplier={1.05}>
+              <Text
+                variant="caption"
+                weight="semiBold"
+                tone={tone}
+                maxFontSizeMultiplier={maxLabelScale}
+              >
                 {t(`tabs.${name}`)}
               </Text>
             </Touchable>

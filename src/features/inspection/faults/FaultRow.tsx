@@ -90,9 +90,10 @@ function useFindingSummary(finding: Finding): string {
     photos.length > 0 && t('common:photoCount', { count: photos.length }),
     voiceNotes.length > 0 && t('common:voiceNoteCount', { count: voiceNotes.length }),
     finding.text.trim() !== '' && t('faults.comment'),
-  ].filter(Boolean);
+  ].filter((text) => text !== false);
 
-  if (evidence.length > 0) return evidence.join(' · ');
+  // No-break spaces keep each number on the line of its unit.
+  if (evidence.length > 0) return evidence.map((text) => text.replace(' ', '\u00A0')).join(' · ');
   if (!report) return t('faults.noEvidence');
   return t('faults.reportedAt', { time: format.formatDateTime(report.reportedAt) });
 }
