@@ -3,10 +3,8 @@ import type { Inspection } from '@/domain/inspection';
 
 import type { ApiRequest, ApiResponse } from '../api/http';
 import type { InMemoryApi } from '../api/InMemoryApi';
-import type { FakeDeviceSettings } from '../gateways/FakeDeviceState';
-import { createFakeDevice } from './createFakeDevice';
 import { buildInspection, completeInspection, SAMPLE_FIX, SAMPLE_TIME } from './sampleData';
-import { startSignedInApp, storeInspection } from './testServices';
+import { storeInspection } from './testServices';
 import type { SignedInApp, TestApp } from './testServices';
 
 export const OTHER_PHONE = '+79005550124';
@@ -66,31 +64,6 @@ export function interceptRoute(
   );
 }
 
-/** Advances Jest's fake timers, and lets the work that they start run until it waits again. */
-export async function advanceTime(durationMs = 0): Promise<void> {
-  await jest.advanceTimersByTimeAsync(durationMs);
-}
-
-/** Sends a stored ready inspection, and returns its state after the first attempt. Needs fake timers. */
-export async function sendStoredInspection(app: TestApp, id: string): Promise<Inspection> {
-  await app.services.sync.sendInspection(id, SEND_DETAILS);
-  await advanceTime();
-  return readInspection(app, id);
-}
-
-/** Stores and sends a new inspection. Needs fake timers. */
-export async function sendNewInspection(app: SignedInApp, photoCount = 1): Promise<Inspection> {
-  return sendStoredInspection(app, (await storeReadyInspection(app, photoCount)).id);
-}
-
 export async function signIn({ api, services }: TestApp, phone: string): Promise<void> {
   await services.session.getState().storeSession({ ...api.createSession(phone), phone });
-}
-
-/** Switches to fake timers, starts the app and lets its first refresh finish. */
-export async function startAppOnFakeTimers(settings?: FakeDeviceSettings): Promise<SignedInApp> {
-  jest.useFakeTimers();
-  const app = await startSignedInApp(createFakeDevice(settings));
-  await advanceTime();
-  return app;
 }

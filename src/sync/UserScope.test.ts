@@ -2,15 +2,17 @@ import { millisecondsInMinute } from 'date-fns/constants';
 
 import {
   advanceTime,
+  sendNewInspection,
+  startAppOnFakeTimers,
+} from '@dev/testing/fakeTimerHelpers';
+import {
   interceptRoute,
   isRoute,
   listRequests,
   OTHER_PHONE,
   readInspection,
-  sendNewInspection,
   SERVICE_UNAVAILABLE,
   signIn,
-  startAppOnFakeTimers,
 } from '@dev/testing/sendHelpers';
 import { SAMPLE_PHONE } from '@dev/testing/testServices';
 

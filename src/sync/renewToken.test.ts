@@ -2,11 +2,10 @@ import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 
 import {
   advanceTime,
-  isRoute,
-  listRequests,
   sendNewInspection,
   startAppOnFakeTimers,
-} from '@dev/testing/sendHelpers';
+} from '@dev/testing/fakeTimerHelpers';
+import { isRoute, listRequests } from '@dev/testing/sendHelpers';
 import { restartSignedInApp } from '@dev/testing/testServices';
 
 async function skipDays(dayCount) {

@@ -4,16 +4,18 @@ import { listPhotos } from '@/domain/inspection';
 import { removePhoto } from '@/domain/inspectionEdits';
 import {
   advanceTime,
+  sendNewInspection,
+  sendStoredInspection,
+  startAppOnFakeTimers,
+} from '@dev/testing/fakeTimerHelpers';
+import {
   getMediaId,
   interceptRoute,
   isRoute,
   listRequests,
   readInspection,
   SEND_DETAILS,
-  sendNewInspection,
-  sendStoredInspection,
   SERVICE_UNAVAILABLE,
-  startAppOnFakeTimers,
   storeReadyInspection,
 } from '@dev/testing/sendHelpers';
 import { restartSignedInApp } from '@dev/testing/testServices';

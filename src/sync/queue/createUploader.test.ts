@@ -6,12 +6,14 @@ import { GRAY_JPEG } from '@dev/gateways/media/grayJpeg';
 import { createFakeDevice } from '@dev/testing/createFakeDevice';
 import {
   advanceTime,
-  interceptRoute,
-  listRequests,
-  readInspection,
   sendNewInspection,
   sendStoredInspection,
   startAppOnFakeTimers,
+} from '@dev/testing/fakeTimerHelpers';
+import {
+  interceptRoute,
+  listRequests,
+  readInspection,
   storeReadyInspection,
 } from '@dev/testing/sendHelpers';
 import { SlowLink } from '@dev/testing/SlowLink';

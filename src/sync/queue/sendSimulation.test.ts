@@ -2,8 +2,8 @@ import { listPhotos } from '@/domain/inspection';
 import { InMemoryApi } from '@dev/api/InMemoryApi';
 import { GRAY_JPEG } from '@dev/gateways/media/grayJpeg';
 import { createFakeDevice, restartFakeDevice } from '@dev/testing/createFakeDevice';
+import { advanceTime } from '@dev/testing/fakeTimerHelpers';
 import {
-  advanceTime,
   CAPTIVE_PORTAL_PAGE,
   listRequests,
   OTHER_PHONE,

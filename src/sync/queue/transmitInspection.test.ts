@@ -15,16 +15,18 @@ import {
 } from '@dev/testing/sampleData';
 import {
   advanceTime,
+  sendNewInspection,
+  sendStoredInspection,
+  startAppOnFakeTimers,
+} from '@dev/testing/fakeTimerHelpers';
+import {
   CAPTIVE_PORTAL_PAGE,
   getMediaId,
   interceptRoute,
   listRequests,
   readInspection,
   SEND_DETAILS,
-  sendNewInspection,
-  sendStoredInspection,
   SERVICE_UNAVAILABLE,
-  startAppOnFakeTimers,
   storeReadyInspection,
 } from '@dev/testing/sendHelpers';
 import { restartSignedInApp, storeInspection } from '@dev/testing/testServices';
