@@ -75,9 +75,14 @@ export function startUserSync(
     void offlineData.runNow();
   }
 
+  function reloadCars(): void {
+    offlineData.expireCars();
+    if (connectivity.getState().isConnected) void offlineData.runNow();
+  }
+
   function applyUpdate({ kind, id }: LiveUpdate): void {
     if (kind === 'delivery') void deliveries.runNow();
-    if (kind === 'catalog') void offlineData.runWithCars();
+    if (kind === 'catalog') reloadCars();
     // After a failure, the next download of detached cars brings the change.
     if (kind === 'car' && id !== null) refreshStoredCar(services, id).catch(() => undefined);
   }
@@ -86,7 +91,7 @@ export function startUserSync(
   disposeWithScope(
     scope,
     () => clearInterval(dueCheckTimer),
-    watchRelocation(location, () => void offlineData.runWithCars()),
+    watchRelocation(location, reloadCars),
     connectivity.subscribe((state, previous) => {
       if (hasReconnected(state, previous)) resumeWork();
     }),
@@ -104,7 +109,8 @@ export function startUserSync(
     queue,
     async refreshAll() {
       await queue.startAllRetryCycles();
-      const results = await Promise.all([offlineData.runWithCars(), deliveries.runNow()]);
+      offlineData.expireCars();
+      const results = await Promise.all([offlineData.runNow(), deliveries.runNow()]);
       return results.every(Boolean);
     },
   };

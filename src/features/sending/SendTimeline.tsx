@@ -7,6 +7,7 @@ import { Banner } from '@/shared/components/Banner';
 import { Card } from '@/shared/components/Card';
 import { useFormat } from '@/shared/hooks/useFormat';
 import { useInspection } from '@/shared/hooks/useInspection';
+import { useIsShortScreen } from '@/shared/hooks/useIsShortScreen';
 import { createStyles } from '@/shared/theme/createStyles';
 
 import { buildTimelineSteps } from './buildTimelineSteps';
@@ -39,17 +40,23 @@ function TimelineCard({
   const { t } = useTranslation('sending');
   const styles = useStyles();
   const format = useFormat();
+  const isShortScreen = useIsShortScreen();
   const progress = useSendProgress(inspection);
   const steps = buildTimelineSteps({ inspection, progress, t, format });
   const { id, status, failure, delivery, isEarlierVersionKept } = inspection;
 
+  const stepList = (
+    <View>
+      {steps.map((step, index) => (
+        <TimelineStep key={step.id} step={step} isLast={index === steps.length - 1} />
+      ))}
+    </View>
+  );
+
+  // On a short screen the steps would push the notices and their buttons out of view.
   return (
     <Card style={styles.card}>
-      <View>
-        {steps.map((step, index) => (
-          <TimelineStep key={step.id} step={step} isLast={index === steps.length - 1} />
-        ))}
-      </View>
+      {!isShortScreen && stepList}
       {status === 'queued' && <QueueNotice inspectionId={id} progress={progress} />}
       {failure && (
         <FailureNotice inspection={inspection} failure={failure} onRefreshCar={onRefreshCar} />
@@ -62,6 +69,7 @@ function TimelineCard({
         />
       )}
       {delivery?.state === 'refused' && <RefusalNotice inspection={inspection} />}
+      {isShortScreen && stepList}
     </Card>
   );
 }

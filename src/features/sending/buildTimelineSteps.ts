@@ -86,14 +86,8 @@ function buildServerStep(input: StepInput): Step {
       caption: format.formatDateTime(updatedAt),
     };
   }
-  return progress.activity === 'sending'
-    ? {
-        ...step,
-        state: 'current',
-        title: t('server.sending'),
-        caption: t('server.waitingForAnswer'),
-      }
-    : { ...step, state: 'current', caption: t('notYet') };
+  const caption = t(progress.activity === 'sending' ? 'server.waitingForAnswer' : 'server.notSent');
+  return { ...step, state: 'current', title: t('server.sending'), caption };
 }
 
 function buildAccountingStep({ inspection: { status, delivery }, t, format }: StepInput): Step {

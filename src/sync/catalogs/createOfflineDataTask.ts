@@ -14,8 +14,8 @@ import { refreshFaultCodes, refreshStations } from './refreshCatalogs';
 const REFRESH_INTERVAL_MS = 15 * millisecondsInMinute;
 
 export interface OfflineDataTask extends RefreshTask {
-  /** Like `runNow`, but downloads the cars even when they are recent. */
-  runWithCars(): Promise<boolean>;
+  /** Makes the next run download the cars even when they are recent. */
+  expireCars(): void;
 }
 
 /** An unchanged catalog costs one 304, but cars are downloaded in full, so only they are throttled. */
@@ -29,7 +29,7 @@ export function createOfflineDataTask(
     repositories,
   } = services;
   let carsRefreshedAt: number | null = null;
-  let areCarsRequested = false;
+  let areCarsExpired = false;
 
   async function refreshCatalogs(): Promise<void> {
     await refreshFaultCodes(services, scope.signal);
@@ -40,9 +40,8 @@ export function createOfflineDataTask(
   }
 
   async function refreshCarsIfDue(): Promise<void> {
-    if (!areCarsRequested && !hasIntervalElapsed(clock, carsRefreshedAt, REFRESH_INTERVAL_MS))
-      return;
-    areCarsRequested = false;
+    if (!areCarsExpired && !hasIntervalElapsed(clock, carsRefreshedAt, REFRESH_INTERVAL_MS)) return;
+    areCarsExpired = false;
     carsRefreshedAt = null;
     if (!(await refreshDetachedCars(services, scope))) return;
     await storeUpdateTime(store, repositories, { carsUpdatedAt: getTimestamp(clock) });
@@ -67,9 +66,8 @@ export function createOfflineDataTask(
 
   return {
     ...task,
-    runWithCars() {
-      areCarsRequested = true;
-      return task.runNow();
+    expireCars() {
+      areCarsExpired = true;
     },
   };
 }

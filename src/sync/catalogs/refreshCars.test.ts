@@ -143,3 +143,16 @@ test('a live update refreshes a stored car and ignores any other', async () => {
   );
   expect(api.requests).toHaveLength(1);
 });
+
+test('a move without a network reports no failure, and downloads the cars on reconnection', async () => {
+  const app = await startAppOnFakeTimers();
+  app.device.network.setConnected(false);
+  app.device.location.setPosition(getPositionNorthOfDepot(500_000));
+  await advanceTime(millisecondsInMinute);
+  expect(app.services.sync.catalogStore.getState().hasFailed).toBe(false);
+
+  app.device.network.setConnected(true);
+  await advanceTime();
+
+  expect(await listCarNumbers(app)).toEqual([]);
+});
