@@ -103,6 +103,10 @@ export function createInspection(
   };
 }
 
+export function findFinding({ findings }: Inspection, findingId: string): Finding | null {
+  return findings.find(({ id }) => id === findingId) ?? null;
+}
+
 /** The findings that keep the inspection a draft. A withdrawn report never does. */
 export function getBlockingFindings({ findings }: Pick<Inspection, 'findings'>): Finding[] {
   return findings.filter((finding) => finding.verdict === 'pending' && !finding.isWithdrawn);

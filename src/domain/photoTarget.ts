@@ -1,14 +1,11 @@
-import type { Finding, Photo } from './finding';
+import type { Photo } from './finding';
+import { findFinding } from './inspection';
 import type { Inspection } from './inspection';
 
 /** What a photo shows: a finding, or the whole car when `findingId` is null. */
 export interface PhotoTarget {
   inspectionId: string;
   findingId: string | null;
-}
-
-export function findFinding({ findings }: Inspection, findingId: string): Finding | null {
-  return findings.find(({ id }) => id === findingId) ?? null;
 }
 
 /** Null when the inspection has no such finding. */

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { useStore } from 'zustand';
 
 import { isExtraFault } from '@/domain/finding';
 import { removeExtraFinding } from '@/domain/inspectionEdits';
@@ -43,8 +42,7 @@ export function FindingEditor({
   );
   const { form, hasUnsavedValues, submitForm } = useFindingForm(inspectionId, finding);
   const recorder = useVoiceRecorder(inspectionId, finding.id);
-  const hasUnsavedRecording = useStore(recorder.store, ({ phase }) => phase === 'unsaved');
-  const closeEditor = useCloseEditor(hasUnsavedValues || hasUnsavedRecording);
+  const closeEditor = useCloseEditor(recorder, hasUnsavedValues);
   const deleteEvidence = useDeleteEvidence(inspectionId);
 
   const { control } = form;
@@ -63,7 +61,7 @@ export function FindingEditor({
   }
 
   async function deleteAndClose(): Promise<void> {
-    await recorder.finishRecording();
+    await recorder.stopRecording();
     const question = { title: t('deleteExtra.title'), message: t('deleteExtra.message') };
     if (await deleteEvidence(question, removeExtraFinding(finding.id))) closeEditor();
   }

@@ -1,17 +1,25 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 
+import type { VoiceRecorder } from '@/features/voiceNotes/createVoiceRecorder';
 import { useDialog } from '@/shared/hooks/useDialog';
 
-/** Makes Back ask first while `hasUnsavedChanges`, and returns a function that closes without asking. */
-export function useCloseEditor(hasUnsavedChanges: boolean): () => void {
+/**
+ * Makes Back save a running recording, and ask before it drops anything unsaved. Returns a function
+ * that closes the editor without asking.
+ */
+export function useCloseEditor(recorder: VoiceRecorder, hasUnsavedValues: boolean): () => void {
   const { t } = useTranslation('finding');
   const navigation = useNavigation();
   const dialog = useDialog();
+  const isRecorderBusy = useStore(recorder.store, ({ phase }) => phase !== 'idle');
   const [isClosing, setIsClosing] = useState(false);
 
-  function confirmLeaving(): Promise<boolean> {
+  async function prepareToLeave(): Promise<boolean> {
+    const isRecordingSaved = await recorder.stopRecording();
+    if (isRecordingSaved && !hasUnsavedValues) return true;
     return dialog.confirm({
       icon: 'content-save-alert',
       title: t('unsaved.title'),
@@ -22,8 +30,8 @@ export function useCloseEditor(hasUnsavedChanges: boolean): () => void {
     });
   }
 
-  usePreventRemove(hasUnsavedChanges && !isClosing, ({ data }) => {
-    void confirmLeaving().then((isConfirmed) => isConfirmed && navigation.dispatch(data.action));
+  usePreventRemove((hasUnsavedValues || isRecorderBusy) && !isClosing, ({ data }) => {
+    void prepareToLeave().then((canLeave) => canLeave && navigation.dispatch(data.action));
   });
 
   useEffect(() => {

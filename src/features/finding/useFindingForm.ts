@@ -48,11 +48,16 @@ export function useFindingForm(inspectionId: string, finding: Finding): FindingF
           if (type !== 'change') return;
           void storeValues();
           // The verdict decides which rules apply, and a comment can stand in for a photo.
-          if (name === 'draftVerdict' && isSubmitted) void form.trigger();
+          if (name === 'draftVerdict') {
+            const invalidReadings = finding.templates
+              .map((_template, index) => `readings.${index}` as const)
+              .filter((reading) => form.getFieldState(reading).invalid);
+            void form.trigger(isSubmitted ? undefined : invalidReadings);
+          }
           if (name === 'text' && form.getFieldState('photos').invalid) void form.trigger('photos');
         },
       }),
-    [form, storeValues],
+    [finding, form, storeValues],
   );
 
   async function submitForm(): Promise<SubmitResult> {

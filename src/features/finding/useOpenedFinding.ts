@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import type { Finding } from '@/domain/finding';
-import { findFinding } from '@/domain/photoTarget';
+import { findFinding } from '@/domain/inspection';
 import { findRepeatSource } from '@/domain/repeatFault';
 import { useServices } from '@/services/ServicesContext';
 import type { EarlierInspection } from '@/shared/api/types';

@@ -40,7 +40,7 @@ export function RecordingMeter({ recorder }: { recorder: VoiceRecorder }): React
         icon="stop"
         variant="destructive"
         label={t('voice.stop')}
-        onPress={() => void recorder.finishRecording()}
+        onPress={() => void recorder.stopRecording()}
         style={styles.stopButton}
       />
     </View>

@@ -21,7 +21,9 @@ interface RecorderState extends RecordingProgress {
 export interface VoiceRecorder {
   store: StoreApi<RecorderState>;
   startRecording(): void;
-  /** Stops and stores the recording, or stores an unsaved one. Resolves to false if it stays unsaved. */
+  /** Stops and stores the recording, if one is running. Resolves to false while one is unsaved. */
+  stopRecording(): Promise<boolean>;
+  /** Like `stopRecording`, and also tries again to store an unsaved recording. */
   finishRecording(): Promise<boolean>;
 }
 
@@ -86,7 +88,7 @@ export function createVoiceRecorder(
   }
 
   async function recordAndSave(): Promise<void> {
-    const permission = await audio.requestPermission();
+    const permission = await audio.requestPermission().catch(() => 'denied');
     if (permission === 'denied') return endAttempt('permissionDenied');
     if (permission === 'blocked') return endAttempt('permissionBlocked');
     if (isStopRequested) return endAttempt(null);
@@ -100,8 +102,16 @@ export function createVoiceRecorder(
     return take ? saveTake(take) : endAttempt('recordingFailed');
   }
 
+  async function stopRecording(): Promise<boolean> {
+    isStopRequested = true;
+    recording?.stop();
+    await activeTask;
+    return unsavedTake === null;
+  }
+
   return {
     store,
+    stopRecording,
 
     startRecording() {
       if (store.getState().phase !== 'idle') return;
@@ -110,15 +120,12 @@ export function createVoiceRecorder(
       activeTask = recordAndSave();
     },
 
-    async finishRecording() {
-      isStopRequested = true;
-      recording?.stop();
+    finishRecording() {
       if (unsavedTake) {
         activeTask = saveTake(unsavedTake);
         unsavedTake = null;
       }
-      await activeTask;
-      return unsavedTake === null;
+      return stopRecording();
     },
   };
 }

@@ -1,5 +1,5 @@
 import type { VoiceNote } from '@/domain/finding';
-import { findFinding } from '@/domain/photoTarget';
+import { findFinding } from '@/domain/inspection';
 import { useInspection } from '@/shared/hooks/useInspection';
 
 export function useVoiceNotes(inspectionId: string, findingId: string): VoiceNote[] {

@@ -20,16 +20,13 @@ export function useVoiceRecorder(inspectionId: string, findingId: string): Voice
 
   useFocusEffect(
     useCallback(() => {
-      function stopRecording(): void {
-        if (recorder.store.getState().phase !== 'unsaved') void recorder.finishRecording();
-      }
       // The PIN screen and the location gate call `dismissAll` when they cover the app.
       const unsubscribe = services.dialog.subscribe((state, previousState) => {
-        if (state.dismissalCount !== previousState.dismissalCount) stopRecording();
+        if (state.dismissalCount !== previousState.dismissalCount) void recorder.stopRecording();
       });
       return () => {
         unsubscribe();
-        stopRecording();
+        void recorder.stopRecording();
       };
     }, [recorder, services]),
   );

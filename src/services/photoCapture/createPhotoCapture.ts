@@ -95,7 +95,7 @@ export function createPhotoCapture(services: CoreServices): PhotoCapture {
   async function takePhoto(userId: string, target: PhotoTarget): Promise<void> {
     if (!['idle', 'cancelled', 'failed'].includes(store.getState().phase)) return;
     const locatingState = setState({ phase: 'locating' });
-    const permission = await camera.requestPermission();
+    const permission = await camera.requestPermission().catch(() => 'denied');
     const fix =
       permission === 'granted' ? await services.location.requestFix().catch(() => null) : null;
     const isCancelled = store.getState() !== locatingState;

@@ -1,0 +1,148 @@
+import type { Page } from '@playwright/test';
+
+import { setFindingFields } from '@/domain/inspectionEdits';
+import {
+  applyEdits,
+  buildInspection,
+  completeInspection,
+  getSampleCar,
+} from '@dev/testing/sampleData';
+import { addEarlierInspection, addEvidence } from '@dev/testing/sampleEvidence';
+
+import { openSeededFinding } from '../support/finding';
+import { test } from '../support/fixtures';
+import { launchSignedIn, restartApp } from '../support/launch';
+import { reviewState } from '../support/reviewState';
+
+test.beforeEach(({ page, session }) => launchSignedIn(page, session));
+
+function pressButton(page: Page, name: string) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+async function reviewText(page: Page, text: string, stateName: string) {
+  await page.getByText(text).filter({ visible: true }).first().scrollIntoViewIfNeeded();
+  await reviewState(page, stateName);
+}
+
+test('finding editor and voice notes', async ({ page }) => {
+  await openSeededFinding(page, buildInspection());
+  await reviewState(page, 'finding-empty');
+  await pressButton(page, 'Save finding');
+  await reviewText(page, 'Choose Confirm or Reject', 'finding-no-verdict');
+  await page.getByRole('radio', { name: 'Confirm' }).click();
+  await reviewText(page, 'Enter this measurement', 'finding-errors');
+
+  await page.getByRole('textbox', { name: 'Flange thickness' }).fill('27.5');
+  await pressButton(page, 'Record voice note');
+  await reviewText(page, 'Recording', 'finding-recording');
+  await pressButton(page, 'Stop recording');
+  await pressButton(page, 'Play voice note 1');
+  await page.evaluate(() => window.wheeltapDev.device.audio.setPermission('blocked'));
+  await pressButton(page, 'Record voice note');
+  await reviewText(page, 'Microphone access is off', 'finding-microphone-blocked');
+
+  await page.evaluate(() => {
+    const { audio, files } = window.wheeltapDev.device;
+    audio.setPermission('granted');
+    files.moveToDocuments = () => Promise.reject(new Error('ENOSPC'));
+  });
+  await pressButton(page, 'Record voice note');
+  await pressButton(page, 'Stop recording');
+  await pressButton(page, 'OK');
+  await reviewText(page, 'Voice note not saved yet', 'finding-voice-unsaved');
+  await pressButton(page, 'Back');
+  await reviewText(page, 'Leave without saving?', 'finding-leave');
+});
+
+test('a filled finding and the photo viewer', async ({ page }) => {
+  await openSeededFinding(page, addEvidence(buildInspection(), 2, 1));
+  await page.getByRole('textbox', { name: 'Flange thickness' }).fill('27.5');
+  await page.getByRole('textbox', { name: 'Comment' }).fill('Measured at three points.');
+  await page.getByRole('radio', { name: 'Reject' }).click();
+  await reviewState(page, 'finding-filled');
+  await page.getByRole('button', { name: 'Play voice note 1' }).scrollIntoViewIfNeeded();
+  await reviewState(page, 'finding-voice-note');
+  await pressButton(page, 'Photo 1 of 2');
+  await reviewText(page, 'UTC', 'viewer-photo');
+  await pressButton(page, 'Delete photo');
+  await reviewText(page, 'Delete this photo?', 'viewer-delete');
+});
+
+test('a withdrawn repeat fault with a signed reading, and an extra fault', async ({ page }) => {
+  const inspection = buildInspection(
+    addEarlierInspection(getSampleCar('95302469'), '2026-12-20T12:00:00Z'),
+  );
+  inspection.findings[0]!.isWithdrawn = true;
+  await openSeededFinding(page, inspection);
+  await reviewState(page, 'finding-notes');
+  await page.getByRole('textbox', { name: 'Wedge height' }).fill('14,5');
+  await pressButton(page, 'Change sign of Wedge height');
+  await reviewText(page, 'Out of norm', 'finding-signed');
+
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Add fault');
+  await reviewText(page, 'Tread wear', 'extra-fault-catalog');
+  await page.getByRole('searchbox').fill('propeller');
+  await reviewText(page, 'No such fault', 'extra-fault-no-match');
+  await page.getByRole('searchbox').fill('107');
+  await page.getByRole('button', { name: 'Tread shelling' }).click();
+  await pressButton(page, 'Save fault');
+  await reviewText(page, 'Describe the fault', 'extra-fault-errors');
+});
+
+test('a sent finding whose full-size files are gone', async ({ page }) => {
+  const draft = addEvidence(completeInspection(buildInspection(), 5), 0, 1);
+  const inspection = applyEdits(
+    draft,
+    setFindingFields(draft.findings[0]!.id, { text: 'Measured at three points.' }),
+  );
+  await openSeededFinding(page, { ...inspection, status: 'sent', serverRef: 'WT-2027-000001' });
+  await page.evaluate(() => {
+    const { files } = window.wheeltapDev.device;
+    for (const path of files.listAllFiles())
+      if (!path.includes('thumbnail')) files.deleteFile(path);
+  });
+  await pressButton(page, 'Photo 1 of 5');
+  await reviewText(page, 'This is a small copy', 'viewer-thumbnail');
+  await pressButton(page, 'Back');
+  await reviewText(page, 'This voice note is no longer', 'finding-read-only');
+});
+
+test('camera', async ({ page }) => {
+  const device = await page.evaluateHandle(() => window.wheeltapDev.device);
+  await openSeededFinding(page, buildInspection());
+  await device.evaluate(({ camera }) => camera.setPermission('blocked'));
+  await pressButton(page, 'Add photo');
+  await reviewText(page, 'Camera access is off', 'camera-blocked');
+
+  await device.evaluate(({ camera, lifecycle, location }) => {
+    camera.setPermission('granted');
+    location.setPosition(null);
+    lifecycle.setVisibility('background');
+    lifecycle.setVisibility('foreground');
+  });
+  await pressButton(page, 'Retry');
+  await reviewText(page, 'Finding your location', 'camera-locating');
+  await reviewText(page, 'Location unavailable', 'camera-no-fix');
+
+  await device.evaluate(({ images, location }) => {
+    location.setPosition({});
+    images.setFailing(true);
+  });
+  await pressButton(page, 'Retry');
+  await pressButton(page, 'OK');
+  await reviewText(page, 'Photo not saved yet', 'camera-unsaved');
+  await device.evaluate(({ images }) => images.setFailing(false));
+  await pressButton(page, 'Save again');
+  await reviewText(page, 'Photo 1 of 10 saved', 'camera-saved');
+
+  await device.evaluate(({ camera, files }) => {
+    camera.setNextOutcome('processKilled');
+    files.setFreeBytes(400e6);
+  });
+  await pressButton(page, 'Take another photo');
+  await reviewText(page, 'Opening the camera', 'camera-open-low-storage');
+  await restartApp(page);
+  await reviewText(page, 'Take again', 'finding-retake');
+});
