@@ -1,3 +1,6 @@
+import { isExtraFault } from '@/domain/finding';
+import type { Finding } from '@/domain/finding';
+
 import type { PillAppearance } from './Pill';
 
 export const statusAppearances = {
@@ -17,3 +20,8 @@ export const verdictAppearances = {
 } satisfies Record<string, PillAppearance>;
 
 export type DisplayedVerdict = keyof typeof verdictAppearances;
+
+/** An extra fault is pending until it is saved. */
+export function getDisplayedVerdict(finding: Finding): DisplayedVerdict {
+  return isExtraFault(finding) && finding.verdict !== 'pending' ? 'extra' : finding.verdict;
+}

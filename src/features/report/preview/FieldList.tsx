@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Text } from '@/shared/components/Text';
+import { createStyles } from '@/shared/theme/createStyles';
+
+import type { ReportField } from '../model/Report';
+
+/** Each value stands under its label, which suits values of several lines. */
+export function FieldList({ fields }: { fields: ReportField[] }): ReactElement[] {
+  const styles = useStyles();
+  return fields.map(({ label, value, detail, warning }, index) => (
+    <View key={index} accessible style={styles.field}>
+      <Text variant="caption" weight="medium" tone="secondary">
+        {label}
+      </Text>
+      <Text>{value}</Text>
+      {detail ? (
+        <Text variant="caption" tone="secondary">
+          {detail}
+        </Text>
+      ) : null}
+      {warning ? (
+        <Text variant="caption" weight="semiBold" tone="amber">
+          {warning}
+        </Text>
+      ) : null}
+    </View>
+  ));
+}
+
+const useStyles = createStyles(() => ({ field: { gap: 2, paddingVertical: 2 } }));
