@@ -17,7 +17,7 @@ export interface MediaFile {
   path: string;
 }
 
-export function listMediaFiles(inspection: Pick<Inspection, 'findings' | 'photos'>): MediaFile[] {
+function listMediaFiles(inspection: Pick<Inspection, 'findings' | 'photos'>): MediaFile[] {
   const wholeCar = { id: null, photos: inspection.photos, voiceNotes: [] };
   return [...inspection.findings, wholeCar].flatMap(({ id: findingId, photos, voiceNotes }) => [
     ...photos.map(({ id, path }): MediaFile => ({ id, kind: 'photo', findingId, path })),

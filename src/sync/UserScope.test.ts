@@ -52,6 +52,20 @@ test.each([1, 2])(
   },
 );
 
+test.each([1, 2])(
+  'a change of user right after the first of %d uploads sends nothing more',
+  async (photoCount) => {
+    const app = await startAppOnFakeTimers();
+    jest
+      .spyOn(app.services.repositories.uploads, 'addUpload')
+      .mockImplementation(() => signIn(app, OTHER_PHONE));
+
+    await sendNewInspection(app, photoCount);
+
+    expect(app.api.requests.filter(({ method }) => method === 'POST')).toHaveLength(1);
+  },
+);
+
 test.each(['requested', 'pinAttemptsExhausted'])(
   'queued inspections survive a sign-out with reason %s',
   async (reason) => {

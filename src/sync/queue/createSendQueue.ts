@@ -85,11 +85,14 @@ export function createSendQueue(
       await sendQueue.acceptInspection(id, acceptance, getTimestamp(clock));
       onAccepted();
     } catch (error) {
-      if (error instanceof SendRefusal)
+      if (error instanceof SendRefusal) {
         await sendQueue.failInspection(id, error.failure, getTimestamp(clock));
-      // Without a network or a session, or when a new cycle has begun, the attempt does not count.
-      else if (!canSend() || dueIds.has(id)) dueIds.add(id);
-      else await scheduleRetry(id, hasProgressed);
+      } else if (canSend() && !dueIds.has(id)) {
+        await scheduleRetry(id, hasProgressed);
+      } else {
+        // The network or the session is gone, or a new cycle has begun, so the attempt does not count.
+        dueIds.add(id);
+      }
     }
   }
 
