@@ -77,6 +77,7 @@ test('coordinates without an accuracy show the position only', () => {
 
 test.each([
   [24, 33, 'Norm 24–33 mm'],
+  [-12, 2, 'Norm -12 to 2 mm'],
   [0, null, 'Norm at least 0 mm'],
   [null, 1.5, 'Norm at most 1.5 mm'],
   [null, null, null],

@@ -48,7 +48,9 @@ export function formatNorm(limits: OperatingLimits, locale: FormatLocale): strin
     limit == null ? null : formatDecimal(limit, locale),
   );
   const { unit } = limits;
-  if (min && max) return locale.t('norm.range', { min, max, unit });
+  // A dash beside a minus sign reads as a second sign.
+  const rangeKey = (limits.operatingLimitMin ?? 0) < 0 ? 'norm.signedRange' : 'norm.range';
+  if (min && max) return locale.t(rangeKey, { min, max, unit });
   if (min) return locale.t('norm.minOnly', { min, unit });
   if (max) return locale.t('norm.maxOnly', { max, unit });
   return null;
