@@ -1,3 +1,5 @@
+import { setTimeout } from 'node:timers/promises';
+
 import { act, screen } from '@testing-library/react-native';
 
 import type { Inspection } from '@/domain/inspection';
@@ -7,8 +9,12 @@ import { renderMainScreens } from './renderMainScreens';
 import { startSignedInApp } from './testServices';
 import type { SignedInApp } from './testServices';
 
-/** The tab navigator and FlashList set state from timers of up to 32 ms after they mount. */
-const MOUNT_TIMERS_MS = 40;
+const MOUNT_TIMERS_MS = 100;
+
+/** The tab navigator and FlashList set state from timers shortly after they mount. */
+export async function waitForMountTimers(): Promise<void> {
+  await act(() => setTimeout(MOUNT_TIMERS_MS));
+}
 
 /** Opens the overview of `inspection` at `tab`, with the catalogs downloaded unless `app` is given. */
 export async function openOverview(
@@ -23,6 +29,6 @@ export async function openOverview(
     routes: [{ name: 'Overview', params: { inspectionId: inspection.id, screen: tab } }],
   });
   await screen.findByRole('tab', { name: 'Fault codes' });
-  await act(() => new Promise((resolve) => setTimeout(resolve, MOUNT_TIMERS_MS)));
+  await waitForMountTimers();
   return openedApp;
 }

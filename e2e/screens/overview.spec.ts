@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { expect } from '@playwright/test';
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 import { createExtraFinding } from '@/domain/createFinding';
 import type { Inspection } from '@/domain/inspection';
@@ -40,6 +40,14 @@ async function openInspection(page: Page, inspection: Inspection) {
 
 function selectTab(page: Page, name: string) {
   return page.getByRole('tab', { name }).click();
+}
+
+/** Keeps the list's last element in view, also when `reviewState` resizes the window. */
+function scrollToEnd(lastElement: Locator) {
+  return lastElement.evaluate((element) => {
+    element.scrollIntoView();
+    window.addEventListener('resize', () => setTimeout(() => element.scrollIntoView(), 200));
+  });
 }
 
 function buildInspectionInProgress() {
@@ -98,11 +106,11 @@ test('overview: a draft', async ({ page, session }) => {
   await openInspection(page, buildInspectionInProgress());
   await reviewState(page, 'overview-faults');
 
+  await scrollToEnd(page.getByRole('button', { name: 'Delete inspection' }));
+  await reviewState(page, 'overview-scrolled');
   await page.getByRole('button', { name: 'Delete inspection' }).click();
   await reviewState(page, 'overview-delete');
   await page.getByRole('button', { name: 'Cancel' }).click();
-  await page.getByRole('button', { name: 'Delete inspection' }).hover();
-  await reviewState(page, 'overview-scrolled');
 
   await selectTab(page, 'Equipment sheet');
   await reviewState(page, 'overview-equipment');
@@ -121,7 +129,7 @@ test('overview: an outdated record and its refresh', async ({ page, session }) =
 
   await selectTab(page, 'Passport');
   await reviewState(page, 'overview-passport');
-  await page.getByText('567 Extra').scrollIntoViewIfNeeded();
+  await scrollToEnd(page.getByText('567 Extra'));
   await reviewState(page, 'overview-earlier-inspections');
 
   await selectTab(page, 'Fault codes');
@@ -163,4 +171,28 @@ test('overview: no faults, no station, and read-only', async ({ page, session })
   await reviewState(page, 'overview-queued');
   await selectTab(page, 'Equipment sheet');
   await reviewState(page, 'overview-queued-equipment');
+});
+
+test('overview: offline before the first download', async ({ page, session }) => {
+  await launchSignedIn(page, session, { network: { isConnected: false } });
+  await page.getByRole('button', { name: 'New inspection' }).click();
+  await expect(page.getByText(/^No detached cars/)).toBeVisible();
+  await reviewState(page, 'carLookup-no-saved-cars');
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  const inspection = buildInspection();
+  await openInspection(page, inspection);
+  await page.getByRole('button', { name: /^Station\/depot/ }).click();
+  await reviewState(page, 'overview-no-station-catalog');
+  await page.getByRole('button', { name: 'Close' }).click();
+
+  await page.getByRole('button', { name: 'Refresh car data' }).click();
+  await reviewState(page, 'overview-refresh-offline');
+  await page.getByRole('button', { name: 'OK' }).click();
+
+  await page.evaluate(
+    (id) => window.wheeltapDev.services.repositories.inspections.deleteInspection(id),
+    inspection.id,
+  );
+  await reviewState(page, 'overview-not-found');
 });

@@ -7,6 +7,7 @@ import { InMemoryApi } from '@dev/api/InMemoryApi';
 import type { FakeDeviceSettings } from '@dev/gateways/FakeDeviceState';
 import { getPositionNorthOfDepot } from '@dev/gateways/positions';
 import { createFakeDevice } from '@dev/testing/createFakeDevice';
+import { waitForMountTimers } from '@dev/testing/openOverview';
 import { renderMainScreens } from '@dev/testing/renderMainScreens';
 import { buildInspection, ONE_FAULT_CAR_NUMBER } from '@dev/testing/sampleData';
 import { startSignedInApp, storeInspection } from '@dev/testing/testServices';
@@ -32,6 +33,7 @@ async function showLookup(app: SignedInApp) {
   await renderMainScreens(app);
   await pressButton('New inspection');
   await screen.findByText('Car number');
+  await waitForMountTimers();
   return app;
 }
 
@@ -45,7 +47,11 @@ async function countInspections({ device }: SignedInApp) {
   return (await device.sql.query('SELECT id FROM inspections', [])).length;
 }
 
-const findOverview = () => screen.findByRole('heading', { name: 'Draft' });
+async function findOverview() {
+  const heading = await screen.findByRole('heading', { name: 'Draft' });
+  await waitForMountTimers();
+  return heading;
+}
 
 afterEach(() => jest.useRealTimers());
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { isValidCarNumber } from '@/domain/carNumber';
@@ -9,7 +9,6 @@ import { Button } from '@/shared/components/Button';
 import { GradientHeader } from '@/shared/components/GradientHeader';
 import { Keypad } from '@/shared/components/Keypad';
 import { Screen } from '@/shared/components/Screen';
-import { useIsShortScreen } from '@/shared/hooks/useIsShortScreen';
 import { createStyles } from '@/shared/theme/createStyles';
 
 import { CarNumberCard } from './CarNumberCard';
@@ -19,11 +18,14 @@ import { UnsentInspectionSheet } from './UnsentInspectionSheet';
 import { useCarNumberForm } from './useCarNumberForm';
 import { useStartInspection } from './useStartInspection';
 
+/** In a lower window the button would hide the car list, so a valid number turns Paste into Start. */
+const START_BUTTON_MIN_WINDOW_HEIGHT = 800;
+
 export function CarLookupScreen({ navigation }: ScreenProps<'CarLookup'>): ReactElement {
   const { t } = useTranslation(['carLookup', 'common']);
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isShortScreen = useIsShortScreen();
+  const hasStartButton = useWindowDimensions().height >= START_BUTTON_MIN_WINDOW_HEIGHT;
   const { state, lookUpCar, startNewInspection, resetState } = useStartInspection(openOverview);
   const form = useCarNumberForm(resetState);
   const isRunning = state.kind === 'running';
@@ -67,11 +69,10 @@ export function CarLookupScreen({ navigation }: ScreenProps<'CarLookup'>): React
           onDigit={form.appendDigit}
           onBackspace={form.deleteLastDigit}
           onClear={() => form.setDigits('')}
-          // A short screen has no room for the button, so a valid number turns Paste into Start.
-          extraKey={isShortScreen && isValid ? startKey : pasteKey}
+          extraKey={!hasStartButton && isValid ? startKey : pasteKey}
           isDisabled={isRunning}
         />
-        {!isShortScreen && (
+        {hasStartButton && (
           <Button
             label={t(canRetry ? 'common:buttons.retry' : 'start')}
             variant={isValid ? 'primary' : 'neutral'}

@@ -223,7 +223,7 @@ test('an inspection that fails to load can be retried', async () => {
 
   await fireEvent.press(retryButton);
 
-  expect(await screen.findByText('5373 6211')).toBeVisible();
+  expect(await findButton(/^102 Thin flange/)).toBeVisible();
 });
 
 test('an inspection that no longer exists says so', async () => {

@@ -1,15 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { isEditable } from '@/domain/status';
 import type { OverviewTabParams, ScreenProps } from '@/navigation/routes';
-import { EmptyState } from '@/shared/components/EmptyState';
-import { ErrorState } from '@/shared/components/ErrorState';
-import { GradientHeader } from '@/shared/components/GradientHeader';
-import { LoadingState } from '@/shared/components/LoadingState';
+import { InspectionPlaceholder } from '@/shared/components/InspectionPlaceholder';
 import { Screen } from '@/shared/components/Screen';
-import { ScrollContent } from '@/shared/components/ScrollContent';
 import { useInspection } from '@/shared/hooks/useInspection';
 
 import { HeaderScrollContext, useCollapsingHeader } from './collapsingHeader';
@@ -22,29 +17,9 @@ import { PassportTab } from './passport/PassportTab';
 
 const Tabs = createBottomTabNavigator<OverviewTabParams>();
 
-export function OverviewScreen({ navigation, route }: ScreenProps<'Overview'>): ReactElement {
-  const { t } = useTranslation('inspection');
+export function OverviewScreen({ route }: ScreenProps<'Overview'>): ReactElement {
   const query = useInspection(route.params.inspectionId, selectHeaderFields);
-
-  if (query.data) return <Overview fields={query.data} />;
-  return (
-    <Screen>
-      <GradientHeader title={t('title')} onBack={navigation.goBack} />
-      <ScrollContent>
-        {query.isPending && <LoadingState />}
-        {query.isError && <ErrorState onRetry={() => void query.refetch()} />}
-        {query.isSuccess && (
-          <EmptyState
-            tone="grey"
-            icon="file-remove-outline"
-            title={t('notFound.title')}
-            message={t('notFound.message')}
-            action={{ label: t('notFound.action'), onPress: navigation.goBack }}
-          />
-        )}
-      </ScrollContent>
-    </Screen>
-  );
+  return query.data ? <Overview fields={query.data} /> : <InspectionPlaceholder query={query} />;
 }
 
 function Overview({ fields }: { fields: HeaderFields }): ReactElement {

@@ -7,6 +7,7 @@ import { Pill } from '@/shared/components/Pill';
 import { ScrollContent } from '@/shared/components/ScrollContent';
 import { SectionHeader } from '@/shared/components/SectionHeader';
 import { useInspection } from '@/shared/hooks/useInspection';
+import { useIsShortScreen } from '@/shared/hooks/useIsShortScreen';
 
 import { useTabScrollProps } from '../collapsingHeader';
 import type { TabProps } from '../tabProps';
@@ -16,6 +17,7 @@ import { EquipmentCard } from './EquipmentCard';
 export function EquipmentTab({ inspectionId, isReadOnly }: TabProps): ReactElement | null {
   const { t } = useTranslation('inspection');
   const { contentContainerStyle, ...scrollProps } = useTabScrollProps();
+  const isShortScreen = useIsShortScreen();
   const itemIds = useInspection(inspectionId, ({ equipment }) =>
     equipment.map(({ recorded }) => recorded.id),
   ).data;
@@ -25,6 +27,7 @@ export function EquipmentTab({ inspectionId, isReadOnly }: TabProps): ReactEleme
     <ScrollContent {...scrollProps} contentContainerStyle={[contentContainerStyle, { gap: 10 }]}>
       {itemIds.length === 0 ? (
         <EmptyState
+          isCompact={isShortScreen}
           tone="grey"
           icon="format-list-checks"
           title={t('equipment.empty.title')}

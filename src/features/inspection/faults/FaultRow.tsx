@@ -2,13 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
-import { isExtraFault, parseReadings } from '@/domain/finding';
+import { parseReadings } from '@/domain/finding';
 import type { Finding } from '@/domain/finding';
 import { findRepeatSource } from '@/domain/repeatFault';
 import type { Car } from '@/shared/api/types';
 import { Card } from '@/shared/components/Card';
 import { FaultCodeBadge } from '@/shared/components/FaultCodeBadge';
 import { Pill } from '@/shared/components/Pill';
+import { getDisplayedVerdict } from '@/shared/components/statusAppearances';
 import { Text } from '@/shared/components/Text';
 import { VerdictPill } from '@/shared/components/VerdictPill';
 import { useFormat } from '@/shared/hooks/useFormat';
@@ -30,8 +31,7 @@ export function FaultRow({ car, finding, onPress }: FaultRowProps): ReactElement
   const { width, fontScale } = useWindowDimensions();
   const isVerdictInline = width / fontScale >= INLINE_VERDICT_MIN_WIDTH;
   const { faultCode, title, report, isWithdrawn } = finding;
-  const verdict =
-    isExtraFault(finding) && finding.verdict !== 'pending' ? 'extra' : finding.verdict;
+  const verdict = getDisplayedVerdict(finding);
   const summary = useFindingSummary(finding);
   const repeatSource = findRepeatSource(car, finding);
   const repeatLabel =
@@ -105,6 +105,7 @@ const useStyles = createStyles(({ spacing }) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     gap: 6,
+    // Aligned with the title: the badge's width and the row's gap.
     marginLeft: 48 + 10,
     marginTop: -spacing.xs,
   },

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { openOverview } from '@dev/testing/openOverview';
 import {
@@ -55,6 +55,7 @@ test('a refresh keeps every finding, and marks the withdrawn and the reopened on
 
   await pressButton(/Refresh car data/);
   await pressButton('Close');
+  await waitFor(() => expect(screen.queryByText('What changed')).toBeNull());
 
   expect(await screen.findByLabelText('102 Thin flange, Pending, 15 mm · 1 photo')).toBeVisible();
   expect(screen.getByLabelText(/^107 Tread shelling, Confirmed/)).toBeVisible();
