@@ -6,27 +6,18 @@ import { Touchable } from './Touchable';
 
 interface ChipProps {
   label: string;
-  /** Shown after the label when above zero. */
-  count?: number;
   isSelected: boolean;
   onPress: () => void;
   isDisabled?: boolean;
 }
 
 /** One choice of several. Its parent has the `radiogroup` role. */
-export function Chip({
-  label,
-  count = 0,
-  isSelected,
-  onPress,
-  isDisabled,
-}: ChipProps): ReactElement {
+export function Chip({ label, isSelected, onPress, isDisabled }: ChipProps): ReactElement {
   const styles = useStyles();
-  const text = count > 0 ? `${label} ${count}` : label;
   return (
     <Touchable
       role="radio"
-      aria-label={text}
+      aria-label={label}
       aria-checked={isSelected}
       hasHaptics
       isDisabled={isDisabled}
@@ -34,7 +25,7 @@ export function Chip({
       style={[styles.chip, isSelected && styles.selected]}
     >
       <Text variant="label" tone={isSelected ? 'onPrimary' : 'default'}>
-        {text}
+        {label}
       </Text>
     </Touchable>
   );

@@ -25,9 +25,9 @@ export function FloatingActionButton({
   return (
     <View style={[styles.anchor, { marginBottom: insets.bottom }]}>
       <Touchable onPress={onPress} isOnGradient aria-label={label} style={styles.button}>
-        <Gradient style={styles.content}>
-          <Icon name={icon} tone="onGradient" />
-          <Text variant="heading" tone="onGradient" maxFontSizeMultiplier={1.4}>
+        <Gradient variant="action" style={styles.content}>
+          <Icon name={icon} tone="onPrimary" />
+          <Text variant="heading" tone="onPrimary" maxFontSizeMultiplier={1.4}>
             {label}
           </Text>
         </Gradient>

@@ -5,14 +5,16 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import { useAppTheme } from '../theme/useAppTheme';
 
 interface GradientProps {
+  variant?: 'header' | 'action';
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
 
-export function Gradient({ style, children }: GradientProps): ReactElement {
-  const { gradient } = useAppTheme();
+export function Gradient({ variant = 'header', style, children }: GradientProps): ReactElement {
+  const { gradient, actionGradient } = useAppTheme();
+  const colors = variant === 'action' ? actionGradient : gradient;
   return (
-    <LinearGradient colors={gradient} start={{ x: 0, y: 0 }} end={{ x: 1, y: 1 }} style={style}>
+    <LinearGradient colors={colors} start={{ x: 0, y: 0 }} end={{ x: 1, y: 1 }} style={style}>
       {children}
     </LinearGradient>
   );

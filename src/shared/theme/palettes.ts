@@ -15,6 +15,8 @@ export interface Palette {
     gaugeNorm: string;
   };
   gradient: readonly [string, string];
+  /** Under `onPrimary` content. The dark header gradient is too dim for a main action. */
+  actionGradient: readonly [string, string];
   tones: Record<Tone, { foreground: string; background: string }>;
 }
 
@@ -44,6 +46,7 @@ export const lightPalette: Palette = {
     gaugeNorm: '#8AD6B8',
   },
   gradient: ['#06503C', '#11805C'],
+  actionGradient: ['#06503C', '#11805C'],
   tones: {
     green: { foreground: '#0A6B4D', background: '#DDF3E9' },
     amber: { foreground: '#8A4708', background: '#FCEBD5' },
@@ -67,6 +70,7 @@ export const darkPalette: Palette = {
     gaugeNorm: '#27795A',
   },
   gradient: ['#06332A', '#0C5A41'],
+  actionGradient: ['#45BF90', '#6FDDB2'],
   tones: {
     green: { foreground: '#5BD3A4', background: '#14372B' },
     amber: { foreground: '#F2B36B', background: '#3D2A12' },
