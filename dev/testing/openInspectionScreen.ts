@@ -1,0 +1,42 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import type { Inspection } from '@/domain/inspection';
+
+import { waitForMountTimers } from './openOverview';
+import { renderMainScreens } from './renderMainScreens';
+import { startSignedInApp } from './testServices';
+import type { SignedInApp } from './testServices';
+
+export interface InspectionScreenApp extends SignedInApp {
+  getStoredInspection: () => Promise<Inspection | null>;
+}
+
+/** Starts the app with the inspection stored and the screen `name` open above its overview. */
+export async function openInspectionScreen(
+  name: 'Decision' | 'Report',
+  inspection: Inspection,
+): Promise<InspectionScreenApp> {
+  const app = await startSignedInApp();
+  const params = { inspectionId: inspection.id };
+  await renderMainScreens(app, {
+    inspections: [inspection],
+    routes: [
+      { name: 'Overview', params },
+      { name, params },
+    ],
+  });
+  await screen.findByRole('heading', { name: new RegExp(`^${name} ·`) });
+  await waitForMountTimers();
+  return {
+    ...app,
+    getStoredInspection: () => app.services.repositories.inspections.findInspection(inspection.id),
+  };
+}
+
+export async function pressButton(name: string | RegExp): Promise<void> {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+export async function pressRadio(name: string | RegExp): Promise<void> {
+  await userEvent.press(await screen.findByRole('radio', { name }));
+}

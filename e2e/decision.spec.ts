@@ -1,0 +1,108 @@
+import { expect } from '@playwright/test';
+
+import { getPositionNorthOfDepot } from '@dev/gateways/positions';
+import { buildConfirmedInspection, buildDetailedInspection } from '@dev/testing/sampleInspections';
+
+import { startInspection } from './support/carLookup';
+import { chooseOption, openSeededInspection, tapButton, waitForDelivery } from './support/decision';
+import { test } from './support/fixtures';
+import { launchSignedIn } from './support/launch';
+
+const NO_FAULT_CAR_NUMBER = '61047296';
+
+test('acceptance 7: 1.5 km from every station, Station/depot is blank and Send is refused until it is filled', async ({
+  page,
+  session,
+}) => {
+  await launchSignedIn(page, session, { location: { position: getPositionNorthOfDepot(1500) } });
+  await page.evaluate(() => window.wheeltapDev.services.sync.refreshAll());
+  await startInspection(page, NO_FAULT_CAR_NUMBER);
+  await expect(page.getByText('Enter station/depot')).toBeVisible();
+
+  await tapButton(page, 'Decision');
+  await chooseOption(page, 'Reject transfer');
+  await tapButton(page, 'Send');
+  const missingItems = page.getByRole('dialog', { name: 'Before you send' });
+  await missingItems.getByRole('button', { name: 'Station/depot' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Taiga depot' }).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await tapButton(page, 'Send');
+
+  expect(await waitForDelivery(page)).toMatchObject({
+    stationName: 'Taiga depot',
+    stationCode: '873308',
+    transferVerdict: 'reject',
+    action: 'none',
+    newRepairType: null,
+    acknowledgedContradictions: [],
+  });
+});
+
+test('acceptance 12: the assigned repair type is rejected, and another type reaches accounting', async ({
+  page,
+  session,
+}) => {
+  await launchSignedIn(page, session);
+  await openSeededInspection(page, buildConfirmedInspection());
+  await tapButton(page, 'Decision');
+  await chooseOption(page, 'Confirm transfer');
+  await chooseOption(page, 'Change repair type');
+  const sheet = page.getByRole('dialog', { name: 'New repair type' });
+  const assignedType = sheet.getByRole('radio', { name: 'Current repair' });
+
+  await assignedType.click();
+
+  await expect(assignedType).toContainText('Already assigned. Choose a different type.');
+  await expect(assignedType).not.toBeChecked();
+
+  await sheet.getByRole('radio', { name: 'Depot repair' }).click();
+  await tapButton(page, 'Send');
+  expect(await waitForDelivery(page)).toMatchObject({
+    transferVerdict: 'confirm',
+    action: 'changeRepair',
+    assignedRepairType: 'current',
+    newRepairType: 'depot',
+    acknowledgedContradictions: [],
+  });
+});
+
+test('a sorting reaches accounting with its summary and acknowledged contradiction', async ({
+  page,
+  session,
+}) => {
+  const summary = 'Выщербина <64 мм> & "лестница"\nRepaired on the spot.';
+  await launchSignedIn(page, session);
+  await openSeededInspection(page, buildDetailedInspection());
+  await tapButton(page, 'Decision');
+  await chooseOption(page, 'Reject transfer');
+  await chooseOption(page, 'Start sorting');
+  await page.getByRole('textbox', { name: 'Summary' }).fill(summary);
+
+  await tapButton(page, 'Send');
+  await tapButton(page, 'Send anyway');
+
+  expect(await waitForDelivery(page)).toMatchObject({
+    transferVerdict: 'reject',
+    action: 'sorting',
+    newRepairType: null,
+    summary,
+    acknowledgedContradictions: ['rejectedWithFaults'],
+  });
+});
+
+test('two acknowledged contradictions reach accounting', async ({ page, session }) => {
+  await launchSignedIn(page, session);
+  await openSeededInspection(page, buildConfirmedInspection());
+  await tapButton(page, 'Decision');
+  await chooseOption(page, 'Reject transfer');
+  await chooseOption(page, 'Change repair type');
+  await chooseOption(page, 'Capital repair');
+
+  await tapButton(page, 'Send');
+  await tapButton(page, 'Send anyway');
+
+  expect(await waitForDelivery(page)).toMatchObject({
+    newRepairType: 'capital',
+    acknowledgedContradictions: ['rejectedWithFaults', 'rejectedWithRepairChange'],
+  });
+});

@@ -1,0 +1,131 @@
+import { expect } from '@playwright/test';
+import type { Page } from '@playwright/test';
+
+import { setDecision, setFindingFields, setStation } from '@/domain/inspectionEdits';
+import {
+  applyEdits,
+  buildInspection,
+  getSampleCar,
+  SAMPLE_FIX,
+  THREE_FAULT_CAR_NUMBER,
+} from '@dev/testing/sampleData';
+import {
+  buildConfirmedInspection,
+  buildDetailedInspection,
+  markAsSent,
+} from '@dev/testing/sampleInspections';
+
+import { chooseOption, openSeededInspection, tapButton } from '../support/decision';
+import { test } from '../support/fixtures';
+import { launchSignedIn, restartApp } from '../support/launch';
+import { reviewState } from '../support/reviewState';
+import { seedInspection } from '../support/seedInspection';
+
+function scrollToHeading(page: Page, name: string) {
+  return page.getByRole('heading', { name, exact: true }).evaluate((node) => node.scrollIntoView());
+}
+
+test('deciding and sending', async ({ page, session }) => {
+  await launchSignedIn(page, session);
+  await openSeededInspection(page, buildConfirmedInspection());
+  await tapButton(page, 'Decision');
+  await reviewState(page, 'decision-undecided');
+
+  await chooseOption(page, 'Reject transfer');
+  await chooseOption(page, 'Change repair type');
+  await page.getByRole('dialog').getByRole('radio', { name: 'Current repair' }).click();
+  await reviewState(page, 'decision-repair-type');
+
+  await chooseOption(page, 'Depot repair');
+  await tapButton(page, 'Draft from findings');
+  await scrollToHeading(page, 'Action');
+  await reviewState(page, 'decision-summary');
+
+  await page.getByRole('textbox', { name: 'Summary' }).fill('The flange is worn.');
+  await tapButton(page, 'Draft from findings');
+  await reviewState(page, 'decision-replace-summary');
+  await tapButton(page, 'Keep my text');
+
+  await page.evaluate(() => {
+    const { lifecycle, location } = window.wheeltapDev.device;
+    location.setPosition(null);
+    lifecycle.setVisibility('background');
+    lifecycle.setVisibility('foreground');
+  });
+  await tapButton(page, 'Send');
+  await reviewState(page, 'decision-contradictions');
+
+  await page.clock.install();
+  await tapButton(page, 'Send anyway');
+  await expect(page.getByText('Finding your location…')).toBeVisible();
+  await reviewState(page, 'decision-locating');
+  await page.clock.fastForward(20_000);
+  await expect(page.getByRole('alertdialog')).toBeVisible();
+  await reviewState(page, 'decision-no-location');
+});
+
+test('an unfinished inspection', async ({ page, session }) => {
+  const draft = buildInspection(getSampleCar(THREE_FAULT_CAR_NUMBER));
+  const inspection = applyEdits(
+    { ...draft, startFix: { ...SAMPLE_FIX, lat: 56.1, isMocked: true } },
+    setStation('', null),
+    setDecision({ action: 'changeRepair' }),
+    setFindingFields(draft.findings[0]!.id, { readings: { 'flange-thickness': '2,4,5' } }),
+  );
+  await launchSignedIn(page, session);
+  await openSeededInspection(page, inspection);
+  await tapButton(page, 'Decision');
+  await reviewState(page, 'decision-pending');
+
+  await tapButton(page, 'Send');
+  await reviewState(page, 'decision-missing-items');
+
+  await tapButton(page, /Transfer verdict/);
+  await expect(page.getByRole('radio', { name: 'Confirm transfer' })).toBeInViewport();
+  await reviewState(page, 'decision-verdict-required');
+
+  await tapButton(page, 'Preview');
+  await reviewState(page, 'report-draft');
+
+  await page.evaluate(() => window.wheeltapDev.device.pdf.setNextOutcome('failure'));
+  await tapButton(page, 'Save PDF');
+  await reviewState(page, 'report-pdf-failed');
+});
+
+test('a failed inspection', async ({ page, session }) => {
+  const failure = { code: 'fault_not_covered', text: 'Fault 214 has no finding.', mediaId: null };
+  const decided = applyEdits(
+    buildDetailedInspection(),
+    setDecision({ transferVerdict: 'confirm' }),
+  );
+  await launchSignedIn(page, session);
+  await openSeededInspection(page, { ...decided, status: 'failed', failure });
+  await tapButton(page, 'Decision');
+  await reviewState(page, 'decision-failed');
+});
+
+test('a sent inspection and its report', async ({ page, session }) => {
+  const inspection = markAsSent(buildDetailedInspection());
+  await launchSignedIn(page, session);
+  await seedInspection(page, inspection);
+  // The decision of a sent inspection opens only from the resume record.
+  await page.evaluate(
+    async ([key, { id: inspectionId, photos }]) => {
+      const { device, services } = window.wheeltapDev;
+      device.files.deleteFile(photos[0]!.thumbnailPath);
+      await services.repositories.keyValues.setValue(key, [
+        { name: 'Decision', params: { inspectionId } },
+      ]);
+    },
+    [`resume:${session.user.id}`, inspection] as const,
+  );
+  await restartApp(page);
+  await reviewState(page, 'decision-read-only');
+
+  await tapButton(page, 'Preview');
+  await reviewState(page, 'report-sent');
+  await scrollToHeading(page, 'Reported faults');
+  await reviewState(page, 'report-findings');
+  await scrollToHeading(page, 'Equipment changes');
+  await reviewState(page, 'report-equipment');
+});
