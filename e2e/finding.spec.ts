@@ -83,6 +83,23 @@ test('the viewer pages on a swipe and zooms on a double tap', async ({ page }) =
     .toBeGreaterThan(1000);
 });
 
+test('the viewer zooms on a pinch', async ({ page }) => {
+  await openSeededFinding(page, addEvidence(buildInspection(), 1));
+  await page.getByRole('button', { name: 'Photo 1 of 1' }).click();
+  const photo = page.getByTestId('photo-page');
+  await expect(photo).toBeVisible();
+
+  const devTools = await page.context().newCDPSession(page);
+  for (let offset = 20; offset <= 120; offset += 10) {
+    await devTools.send('Input.dispatchTouchEvent', {
+      type: offset === 20 ? 'touchStart' : 'touchMove',
+      touchPoints: [-offset, offset].map((dx, id) => ({ id, x: 195 + dx, y: 420 })),
+    });
+  }
+  await devTools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await expect.poll(async () => (await photo.boundingBox())!.width).toBeGreaterThan(600);
+});
+
 /** A JPEG APP1 segment: the Exif header, a big-endian TIFF header, and the one tag Orientation = 6. */
 const ORIENTATION_6_SEGMENT = Buffer.from(
   'ffe10022457869660000' + '4d4d002a00000008' + '000101120003000000010006000000000000',

@@ -1,3 +1,4 @@
+/// <reference types="jest" />
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
 
@@ -69,7 +70,12 @@ export async function typeText(label: string, text: string): Promise<void> {
   await fireEvent.changeText(screen.getByLabelText(label), text);
 }
 
-/** Needs Jest's fake timers. */
+/** Call it at the top of a test file. Timers then fire only while a test waits or advances them. */
+export function installFakeTimers(): void {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+}
+
 export async function advanceTime(durationMs: number): Promise<void> {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }

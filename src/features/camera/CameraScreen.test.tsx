@@ -4,6 +4,7 @@ import { getPositionNorthOfDepot } from '@dev/gateways/positions';
 import {
   advanceTime,
   answerDialog,
+  installFakeTimers,
   openEditor,
   pressButton,
   readFinding,
@@ -15,8 +16,7 @@ import { startSignedInApp } from '@dev/testing/testServices';
 
 const FIRST_PHOTO_SAVED = 'Photo 1 of 10 saved';
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
+installFakeTimers();
 
 describe('a capture', () => {
   test('opens the camera by itself, and stores a stamped photo, its thumbnail and a gallery copy', async () => {
@@ -62,6 +62,14 @@ describe('a capture', () => {
       screen.getByText('That is the limit. Delete a photo to take another.'),
     ).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Add photo' })).toBeNull();
+  });
+
+  test('shows that it is saving while the photo is resized', async () => {
+    const app = await openEditor();
+    jest.spyOn(app.device.images, 'resizeToJpeg').mockReturnValue(new Promise(() => undefined));
+    await pressButton('Add photo');
+
+    expect(await screen.findByText('Saving the photo…')).toBeOnTheScreen();
   });
 
   test('that is cancelled returns to the editor', async () => {

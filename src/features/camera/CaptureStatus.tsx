@@ -9,6 +9,7 @@ import { EmptyState } from '@/shared/components/EmptyState';
 import { ErrorState } from '@/shared/components/ErrorState';
 import type { IconName } from '@/shared/components/Icon';
 import { Pill } from '@/shared/components/Pill';
+import { Spinner } from '@/shared/components/Spinner';
 import { useFormat } from '@/shared/hooks/useFormat';
 
 import { LatestPhotoCard } from './LatestPhotoCard';
@@ -73,7 +74,7 @@ export function CaptureStatus({
           title={t(`progress.${state.phase}.title`)}
           message={t(`progress.${state.phase}.message`)}
         >
-          {state.phase === 'capturing' && <CurrentFixPill />}
+          {state.phase === 'capturing' ? <CurrentFixPill /> : <Spinner />}
         </EmptyState>
       );
   }

@@ -56,7 +56,11 @@ export function PhotoGrid({ photos, onOpen, addButton }: PhotoGridProps): ReactE
         </View>
       ))}
       {photos.length === 0 && (
-        <Text variant="caption" tone="secondary" style={styles.prompt}>
+        <Text
+          variant="caption"
+          tone="secondary"
+          style={[styles.prompt, addButton && styles.promptBesideButton]}
+        >
           {t(addButton ? 'section.prompt' : 'section.empty')}
         </Text>
       )}
@@ -77,4 +81,5 @@ const useStyles = createStyles(({ tones, spacing, radii }) => ({
   },
   addTile: { backgroundColor: tones.green.background },
   prompt: { flex: 1, padding: spacing.xs },
+  promptBesideButton: { paddingLeft: spacing.sm },
 }));

@@ -1,7 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
-import { answerDialog, openEditor, pressButton, readFinding } from '@dev/testing/findingEditor';
+import {
+  answerDialog,
+  installFakeTimers,
+  openEditor,
+  pressButton,
+  readFinding,
+} from '@dev/testing/findingEditor';
 import { buildInspection, completeInspection, SAMPLE_FIX } from '@dev/testing/sampleData';
+
+installFakeTimers();
 
 async function deleteShownPhoto() {
   await pressButton('Delete photo');

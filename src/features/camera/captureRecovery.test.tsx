@@ -6,6 +6,7 @@ import { TAIGA_DEPOT } from '@dev/gateways/positions';
 import {
   advanceTime,
   answerDialog,
+  installFakeTimers,
   openEditor,
   pressButton,
   readFinding,
@@ -13,12 +14,12 @@ import {
 } from '@dev/testing/findingEditor';
 import type { EditorApp } from '@dev/testing/findingEditor';
 import { renderMainScreens } from '@dev/testing/renderMainScreens';
+import { restartSignedInApp } from '@dev/testing/testServices';
 
 const RETAKE_REQUEST = 'The photo didn’t come through';
 const UNSAVED = 'Photo not saved yet';
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
+installFakeTimers();
 
 async function openCamera(outcome: CaptureOutcome) {
   const app = await openEditor();
@@ -46,6 +47,17 @@ describe('when the process dies under the camera', () => {
 
     expect((await readFinding(restartedAgain)).photos).toMatchObject([{ fix: TAIGA_DEPOT }]);
     expect(screen.queryByText(RETAKE_REQUEST)).toBeNull();
+  });
+
+  test('another user neither gets the pending photo nor ends its capture', async () => {
+    const { app } = await openCamera('activityDestroyed');
+    const restarted = await restartSignedInApp(app);
+    await screen.unmount();
+    await restarted.services.photoCapture.recoverCapture('user-03862');
+    expect((await readFinding({ ...app, ...restarted })).photos).toEqual([]);
+
+    await renderMainScreens(restarted);
+    expect(await screen.findByText('1 of 10')).toBeOnTheScreen();
   });
 
   test('the editor asks for a retake if there is no pending photo', async () => {

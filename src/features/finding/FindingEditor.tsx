@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import { useRef } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { isExtraFault } from '@/domain/finding';
 import { removeExtraFinding } from '@/domain/inspectionEdits';
@@ -44,6 +46,7 @@ export function FindingEditor({
   const recorder = useVoiceRecorder(inspectionId, finding.id);
   const closeEditor = useCloseEditor(recorder, hasUnsavedValues);
   const deleteEvidence = useDeleteEvidence(inspectionId);
+  const scrollView = useRef<KeyboardAwareScrollViewRef>(null);
 
   const { control } = form;
   const ids = { inspectionId, findingId: finding.id };
@@ -60,6 +63,11 @@ export function FindingEditor({
     closeEditor();
   }
 
+  async function stopAndShowRecording(): Promise<void> {
+    await recorder.stopRecording();
+    requestAnimationFrame(() => scrollView.current?.scrollToEnd());
+  }
+
   async function deleteAndClose(): Promise<void> {
     await recorder.stopRecording();
     const question = { title: t('deleteExtra.title'), message: t('deleteExtra.message') };
@@ -69,7 +77,7 @@ export function FindingEditor({
   return (
     <Screen>
       <GradientHeader
-        title={isExtra ? t('extraTitle') : t('title', { code: finding.faultCode })}
+        title={t(isExtra ? 'extraTitle' : 'title', { code: finding.faultCode })}
         onBack={navigation.goBack}
         right={
           isExtra &&
@@ -83,7 +91,7 @@ export function FindingEditor({
           )
         }
       />
-      <FormScrollView>
+      <FormScrollView ref={scrollView}>
         {!isReadOnly && <LowStorageBanner />}
         <FaultSummary finding={finding} repeatSource={repeatSource} />
         {isExtra && <DescriptionField control={control} isReadOnly={isReadOnly} />}
@@ -108,6 +116,7 @@ export function FindingEditor({
           finding={finding}
           recorder={recorder}
           hasUnsavedValues={hasUnsavedValues}
+          onStopRecording={() => void stopAndShowRecording()}
           onSave={() => void saveAndClose()}
         />
       )}

@@ -3,7 +3,9 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { parseReadings } from '@/domain/finding';
 import * as textModule from '@/shared/components/Text';
 import {
+  advanceTime,
   chooseVerdict,
+  installFakeTimers,
   openEditor,
   pressButton,
   readFinding,
@@ -11,6 +13,8 @@ import {
 } from '@dev/testing/findingEditor';
 import { addEarlierInspection, addEvidence } from '@dev/testing/sampleEvidence';
 import { buildInspection, completeInspection, getSampleCar } from '@dev/testing/sampleData';
+
+installFakeTimers();
 
 const FLANGE = 'Flange thickness';
 
@@ -69,7 +73,7 @@ describe('saving', () => {
     expect(await readFinding(app)).toMatchObject({ verdict: 'pending', draftVerdict: 'rejected' });
   });
 
-  test('saving again later and elsewhere changes neither the time nor the position of a photo', async () => {
+  test('saving again later and elsewhere moves no stored time or position', async () => {
     const inspection = completeInspection(buildInspection());
     const app = await openEditor(inspection);
     app.device.clock.setOffset(3 * 3600_000);
@@ -77,7 +81,13 @@ describe('saving', () => {
     await typeText('Comment', 'Checked again.');
     await saveFinding();
 
-    expect((await readFinding(app)).photos).toEqual(inspection.findings[0]!.photos);
+    expect(await app.services.repositories.inspections.findInspection(inspection.id)).toMatchObject(
+      {
+        startFix: inspection.startFix,
+        stationName: 'Taiga depot',
+        findings: [{ text: 'Checked again.', photos: inspection.findings[0]!.photos }],
+      },
+    );
   });
 });
 
@@ -198,12 +208,11 @@ describe('readings', () => {
     ['Comment', 'Worn', ['Comment']],
   ])('typing in %s renders no text outside that field', async (label, text, ownTexts) => {
     const textSpy = jest.spyOn(textModule, 'Text');
-    const app = await openEditor(addEvidence(buildInspection(), 2, 1));
-    await readFinding(app);
+    await openEditor(addEvidence(buildInspection(), 2, 1));
+    await advanceTime(100);
     textSpy.mockClear();
     await typeText(label, text);
-    await readFinding(app);
-    await act(() => new Promise((resolve) => setTimeout(resolve)));
+    await advanceTime(100);
 
     const renderedTexts = textSpy.mock.calls.map(([{ children }]) => children);
     expect(renderedTexts).toContain(label);
@@ -217,7 +226,7 @@ describe('notes', () => {
     inspection.findings[0]!.isWithdrawn = true;
     await openEditor(inspection);
 
-    expect(screen.getByText('The railway has withdrawn this report')).toBeOnTheScreen();
+    expect(screen.getByText('Withdrawn by the railway')).toBeOnTheScreen();
   });
 
   test('a repeat fault names the earlier inspection', async () => {

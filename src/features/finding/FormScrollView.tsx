@@ -1,5 +1,5 @@
 import { createContext, use, useCallback, useImperativeHandle, useRef } from 'react';
-import type { ComponentRef, PropsWithChildren, ReactElement } from 'react';
+import type { ComponentRef, PropsWithChildren, ReactElement, RefObject } from 'react';
 import type { RefCallBack } from 'react-hook-form';
 import { View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
@@ -11,15 +11,21 @@ type ViewInstance = ComponentRef<typeof View>;
 
 const ScrollToViewContext = createContext<(view: ViewInstance | null) => void>(() => undefined);
 
+interface FormScrollViewProps extends PropsWithChildren {
+  ref: RefObject<KeyboardAwareScrollViewRef | null>;
+}
+
 /** The scrolling body of a form whose fields are wrapped in `ScrollTarget`s. */
-export function FormScrollView({ children }: PropsWithChildren): ReactElement {
+export function FormScrollView({ ref: scrollView, children }: FormScrollViewProps): ReactElement {
   const { spacing } = useAppTheme();
-  const scrollView = useRef<KeyboardAwareScrollViewRef>(null);
   const content = useRef<ViewInstance>(null);
-  const scrollToView = useCallback((view: ViewInstance | null) => {
-    if (!content.current) return;
-    view?.measureLayout(content.current, (_x, y) => scrollView.current?.scrollTo({ y }));
-  }, []);
+  const scrollToView = useCallback(
+    (view: ViewInstance | null) => {
+      if (!content.current) return;
+      view?.measureLayout(content.current, (_x, y) => scrollView.current?.scrollTo({ y }));
+    },
+    [scrollView],
+  );
   return (
     <ScrollContent ref={scrollView}>
       <View ref={content} collapsable={false} style={{ gap: spacing.md }}>

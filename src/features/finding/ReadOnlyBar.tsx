@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { isExtraFault } from '@/domain/finding';
 import type { Finding } from '@/domain/finding';
 import { BottomBar } from '@/shared/components/BottomBar';
 import { Icon } from '@/shared/components/Icon';
+import { getDisplayedVerdict } from '@/shared/components/statusAppearances';
 import { Text } from '@/shared/components/Text';
 import { VerdictPill } from '@/shared/components/VerdictPill';
 import { createStyles } from '@/shared/theme/createStyles';
@@ -24,7 +24,7 @@ export function ReadOnlyBar({
       <Text variant="caption" tone="secondary" style={styles.message}>
         {t(isSent ? 'readOnly.sent' : 'readOnly.queued')}
       </Text>
-      <VerdictPill verdict={isExtraFault(finding) ? 'extra' : finding.verdict} />
+      <VerdictPill verdict={getDisplayedVerdict(finding)} />
     </BottomBar>
   );
 }

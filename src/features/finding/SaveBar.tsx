@@ -2,11 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useStore } from 'zustand';
 
 import { isExtraFault } from '@/domain/finding';
 import type { Finding } from '@/domain/finding';
 import type { VoiceRecorder } from '@/features/voiceNotes/createVoiceRecorder';
-import { RecorderStatus } from '@/features/voiceNotes/RecorderStatus';
+import { RecordingMeter } from '@/features/voiceNotes/RecordingMeter';
 import { BottomBar } from '@/shared/components/BottomBar';
 import { Button } from '@/shared/components/Button';
 import { FieldError } from '@/shared/components/FieldError';
@@ -20,6 +21,7 @@ interface SaveBarProps {
   finding: Finding;
   recorder: VoiceRecorder;
   hasUnsavedValues: boolean;
+  onStopRecording: () => void;
   onSave: () => void;
 }
 
@@ -29,22 +31,27 @@ export function SaveBar({
   finding,
   recorder,
   hasUnsavedValues,
+  onStopRecording,
   onSave,
 }: SaveBarProps): ReactElement {
   const { t } = useTranslation('finding');
   const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
   // On a short screen the keyboard and the whole bar leave no room for the focused field.
   const isCollapsed = useIsShortScreen() && isKeyboardVisible;
+  const recorderPhase = useStore(recorder.store, ({ phase }) => phase);
+  const hasUnsavedChanges = hasUnsavedValues || recorderPhase === 'unsaved';
   const isExtra = isExtraFault(finding);
   return (
     <BottomBar>
-      <RecorderStatus recorder={recorder} />
+      {recorderPhase === 'recording' && (
+        <RecordingMeter recorder={recorder} onStop={onStopRecording} />
+      )}
       {!isExtra && (
         <View style={{ gap: 10, display: isCollapsed ? 'none' : 'flex' }}>
           <VerdictField control={control} templates={finding.templates} />
         </View>
       )}
-      <FieldError message={hasUnsavedValues ? t('unsaved.notice') : null} isCentered />
+      <FieldError message={hasUnsavedChanges ? t('unsaved.notice') : null} isCentered />
       <Button label={t(isExtra ? 'saveExtra' : 'save')} onPress={onSave} />
     </BottomBar>
   );

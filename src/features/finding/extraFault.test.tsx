@@ -3,6 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { LIMITS } from '@/domain/limits';
 import {
   answerDialog,
+  installFakeTimers,
   openEditor,
   pressButton,
   readFinding,
@@ -13,6 +14,8 @@ import { buildInspection } from '@dev/testing/sampleData';
 import { addEvidence, addExtraFault } from '@dev/testing/sampleEvidence';
 import { startSignedInApp } from '@dev/testing/testServices';
 import type { SignedInApp } from '@dev/testing/testServices';
+
+installFakeTimers();
 
 describe('the catalog', () => {
   async function openCatalog(inspection = buildInspection(), prepare?: (app: SignedInApp) => void) {

@@ -3,6 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import {
   answerDialog,
   chooseVerdict,
+  installFakeTimers,
   openEditor,
   pressButton,
   readFinding,
@@ -13,6 +14,8 @@ import { renderMainScreens } from '@dev/testing/renderMainScreens';
 import { buildInspection, completeInspection } from '@dev/testing/sampleData';
 import { addEvidence } from '@dev/testing/sampleEvidence';
 import { startSignedInApp } from '@dev/testing/testServices';
+
+installFakeTimers();
 
 const STORAGE_FULL = 'Phone storage is full';
 
@@ -119,10 +122,10 @@ describe('opening', () => {
     expect(await screen.findByText('Thin flange')).toBeOnTheScreen();
   });
 
-  test('a finding that is gone says so', async () => {
+  test('an inspection that is gone says so', async () => {
     await openWithEditorRead(() => Promise.resolve(null));
 
-    expect(await screen.findByText('This fault is no longer in the inspection.')).toBeOnTheScreen();
+    expect(await screen.findByText('This inspection is gone')).toBeOnTheScreen();
   });
 
   test('400 MB of free space gives a warning', async () => {

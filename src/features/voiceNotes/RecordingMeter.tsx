@@ -13,8 +13,13 @@ import { createStyles } from '@/shared/theme/createStyles';
 
 import type { VoiceRecorder } from './createVoiceRecorder';
 
+interface RecordingMeterProps {
+  recorder: VoiceRecorder;
+  onStop: () => void;
+}
+
 /** The timer, input level and stop button of a running recording. */
-export function RecordingMeter({ recorder }: { recorder: VoiceRecorder }): ReactElement {
+export function RecordingMeter({ recorder, onStop }: RecordingMeterProps): ReactElement {
   const { t } = useTranslation('finding');
   const styles = useStyles();
   const format = useFormat();
@@ -40,7 +45,7 @@ export function RecordingMeter({ recorder }: { recorder: VoiceRecorder }): React
         icon="stop"
         variant="destructive"
         label={t('voice.stop')}
-        onPress={() => void recorder.stopRecording()}
+        onPress={onStop}
         style={styles.stopButton}
       />
     </View>

@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import type { VoiceNote } from '@/domain/finding';
 import { removeVoiceNote } from '@/domain/inspectionEdits';
 import { LIMITS } from '@/domain/limits';
+import { Banner } from '@/shared/components/Banner';
 import { Text } from '@/shared/components/Text';
 import { useDeleteEvidence } from '@/shared/hooks/useDeleteEvidence';
 
@@ -28,7 +29,7 @@ export function VoiceNoteList({
 }: VoiceNoteListProps): ReactElement {
   const { t } = useTranslation('finding');
   const deleteEvidence = useDeleteEvidence(inspectionId);
-  const isRecording = useStore(recorder.store, ({ phase }) => phase === 'recording');
+  const phase = useStore(recorder.store, (state) => state.phase);
 
   function deleteVoiceNote({ id }: VoiceNote): void {
     const question = { title: t('voice.deleteTitle'), message: t('voice.deleteMessage') };
@@ -42,10 +43,22 @@ export function VoiceNoteList({
           key={voiceNote.id}
           voiceNote={voiceNote}
           number={index + 1}
-          isPlaybackDisabled={isRecording}
+          isPlaybackDisabled={phase === 'recording'}
           onDelete={isReadOnly ? undefined : () => deleteVoiceNote(voiceNote)}
         />
       ))}
+      {phase === 'unsaved' && (
+        <Banner
+          tone="red"
+          icon="content-save-alert"
+          title={t('voice.unsaved.title')}
+          message={t('voice.unsaved.message')}
+          action={{
+            label: t('voice.unsaved.retry'),
+            onPress: () => void recorder.finishRecording(),
+          }}
+        />
+      )}
       {!isReadOnly && voiceNotes.length >= LIMITS.voiceNoteCount && (
         <Text variant="caption" tone="secondary">
           {t('voice.limitReached', { limit: LIMITS.voiceNoteCount })}

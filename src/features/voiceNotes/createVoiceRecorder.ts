@@ -9,13 +9,12 @@ import type { Services } from '@/services/createServices';
 import { showWriteFailure } from '@/services/showWriteFailure';
 
 import { deleteRecordingMarker, storeRecordingMarker } from './recordingMarker';
-
-type RecordingFailure = 'permissionDenied' | 'permissionBlocked' | 'recordingFailed';
+import { showRecordingFailure } from './showRecordingFailure';
+import type { RecordingFailure } from './showRecordingFailure';
 
 interface RecorderState extends RecordingProgress {
   /** `unsaved`: the recording is complete, and storing it failed. */
   phase: 'idle' | 'starting' | 'recording' | 'saving' | 'unsaved';
-  failure: RecordingFailure | null;
 }
 
 export interface VoiceRecorder {
@@ -27,7 +26,7 @@ export interface VoiceRecorder {
   finishRecording(): Promise<boolean>;
 }
 
-export interface RecorderOwner {
+interface RecorderOwner {
   userId: string;
   inspectionId: string;
   findingId: string;
@@ -37,7 +36,7 @@ interface Take extends RecordedAudio {
   id: string;
 }
 
-const IDLE_STATE: RecorderState = { phase: 'idle', failure: null, durationSec: 0, level: 0 };
+const IDLE_STATE: RecorderState = { phase: 'idle', durationSec: 0, level: 0 };
 
 export function createVoiceRecorder(
   services: Services,
@@ -53,7 +52,8 @@ export function createVoiceRecorder(
 
   async function endAttempt(failure: RecordingFailure | null): Promise<void> {
     await deleteRecordingMarker(services, userId);
-    store.setState({ ...IDLE_STATE, failure });
+    store.setState(IDLE_STATE);
+    if (failure) void showRecordingFailure(services, failure);
   }
 
   async function saveTake(take: Take): Promise<void> {

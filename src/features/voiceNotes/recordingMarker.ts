@@ -2,6 +2,8 @@ import { z } from 'zod';
 
 import type { Services } from '@/services/createServices';
 
+import { showRecordingFailure } from './showRecordingFailure';
+
 function getMarkerKey(userId: string): string {
   return `unfinishedRecording:${userId}`;
 }
@@ -18,14 +20,9 @@ export function deleteRecordingMarker({ repositories }: Services, userId: string
 
 /** Deletes what a force-quit during a recording left, and tells the user who was recording. */
 export async function reportLostRecording(services: Services, userId: string): Promise<void> {
-  const { device, dialog, i18n, repositories } = services;
+  const { device, repositories } = services;
   device.audio.deleteUnfinishedRecordings();
   if (!(await repositories.keyValues.getValue(getMarkerKey(userId), z.boolean()))) return;
-  await dialog.getState().alert({
-    tone: 'amber',
-    icon: 'microphone-off',
-    title: i18n.t('voice.lost.title', { ns: 'finding' }),
-    message: i18n.t('voice.lost.message', { ns: 'finding' }),
-  });
+  await showRecordingFailure(services, 'lost');
   await deleteRecordingMarker(services, userId);
 }

@@ -3,6 +3,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import {
   advanceTime,
   answerDialog,
+  installFakeTimers,
   openEditor,
   pressButton,
   readFinding,
@@ -15,8 +16,7 @@ import { addEvidence } from '@dev/testing/sampleEvidence';
 const RECORD = 'Record voice note';
 const LOST_TITLE = 'A voice note was not saved';
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
+installFakeTimers();
 
 async function recordFor(durationMs: number) {
   const app = await openEditor(completeInspection(buildInspection()));

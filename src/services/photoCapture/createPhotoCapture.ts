@@ -86,7 +86,7 @@ export function createPhotoCapture(services: CoreServices): PhotoCapture {
         target: capture,
       });
     } finally {
-      openCapture = null;
+      if (openCapture === capture) openCapture = null;
     }
     if (!temporaryUri) return endCapture(capture, { phase: 'cancelled' });
     return saveCapture({ ...capture, temporaryUri, takenAt: getTimestamp(clock) });
