@@ -9,6 +9,7 @@ import type { Finding } from '@/domain/finding';
 import type { Inspection } from '@/domain/inspection';
 import { PhotoSection } from '@/features/camera/PhotoSection';
 import { SendTimeline } from '@/features/sending/SendTimeline';
+import { Banner } from '@/shared/components/Banner';
 import { Card } from '@/shared/components/Card';
 import { EmptyState } from '@/shared/components/EmptyState';
 import { SectionHeader } from '@/shared/components/SectionHeader';
@@ -70,6 +71,9 @@ function FaultList({ inspection, isReadOnly }: FaultListProps): ReactElement {
 
   const header = (
     <View style={styles.header}>
+      {isRefreshing && inspection.status === 'failed' && (
+        <Banner tone="blue" icon="sync" title={t('refresh.running')} />
+      )}
       <SendTimeline inspectionId={inspectionId} onRefreshCar={startRefresh} />
       {inspection.concludedAt !== null && <DecisionSummaryCard inspection={inspection} />}
       {!isReadOnly && <CachedRecordBanner {...refreshProps} />}

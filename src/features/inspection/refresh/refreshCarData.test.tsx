@@ -94,8 +94,12 @@ test('a failed inspection is a draft again after a refresh that adds a fault', a
   const { faults } = getServerCar(app);
   faults.push({ ...faults[2]!, faultReportId: 'new', code: '214', title: 'Spring broken' });
   await screen.findByText(/Fault 214 has no finding/);
+  const response = Promise.withResolvers<undefined>();
+  app.api.interceptRequests(() => response.promise);
 
   await fireEvent.press(screen.getAllByRole('button', { name: /Refresh car data/ })[0]!);
+  await screen.findByText('Refreshing car data…');
+  response.resolve(undefined);
 
   expect(await screen.findByText('New fault, needs a finding')).toBeVisible();
   expect(await readInspection(app)).toMatchObject({ status: 'draft', failure: null });
