@@ -11,7 +11,7 @@ import {
 } from '@/domain/inspectionEdits';
 import { getMediaDirectory } from '@/domain/mediaPaths';
 import { queryKeys } from '@/shared/api/queryKeys';
-import { openOverview } from '@dev/testing/openOverview';
+import { openOverview, waitForMountTimers } from '@dev/testing/openOverview';
 import { renderMainScreens } from '@dev/testing/renderMainScreens';
 import {
   applyEdits,
@@ -222,6 +222,8 @@ test('an inspection that fails to load can be retried', async () => {
   findInspection.mockRestore();
 
   await fireEvent.press(retryButton);
+  await screen.findByText('5373 6211');
+  await waitForMountTimers();
 
   expect(await findButton(/^102 Thin flange/)).toBeVisible();
 });
