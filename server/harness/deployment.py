@@ -104,6 +104,8 @@ class Deployment:
 @contextmanager
 def run_deployment(company: Company, directory: Path, **variables: str) -> Iterator[Deployment]:
     """Migrate and fill a new database, then run Redis, the API, the worker and the scheduler."""
+    # The processes have sessions of their own, so SIGTERM must unwind this one as Ctrl-C does.
+    signal.signal(signal.SIGTERM, signal.default_int_handler)
     with create_database() as database_url, ExitStack() as stack:
         deployment = Deployment(company, database_url, directory, variables)
         processes = (deployment.redis, deployment.api, deployment.worker, deployment.beat)

@@ -13,7 +13,9 @@ from psycopg import sql
 from harness.company import COMPANY_TOKEN, Company
 from harness.loopback import HOST
 
-POSTGRES_URL = os.environ.get("TEST_POSTGRES_URL", "postgresql://postgres@127.0.0.1:5432/postgres")
+POSTGRES_URL = os.environ.get(
+    "TEST_POSTGRES_URL", "postgresql://postgres:postgres@127.0.0.1:5432/postgres"
+)
 PUBLIC_URL = "https://wheeltap.example"
 ACCOUNTING_MEDIA_TOKEN = "accounting-media-token"
 

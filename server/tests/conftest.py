@@ -82,7 +82,8 @@ def app(request, environment, gateways, database):
     gateways.live_updates.updates.clear()
     yield app
     with app.app_context():
-        db.engine.dispose()
+        for engine in db.engines.values():
+            engine.dispose()
 
 
 @pytest.fixture

@@ -39,6 +39,17 @@ def test_without_postgresql_the_server_is_alive_but_answers_503(environment, gat
     assert statuses == [204, 503, 503]
 
 
+def test_one_request_fails_after_postgresql_drops_its_connections(client, database):
+    path = "/release-notes?version=1.0.0"
+    client.get(path)
+    database.execute(
+        "SELECT pg_terminate_backend(pid, 30000) FROM pg_stat_activity"
+        " WHERE datname = current_database() AND pid <> pg_backend_pid()"
+    )
+
+    assert [client.get(path).status_code for _ in range(2)] == [503, 200]
+
+
 @pytest.mark.environment(CORS_ORIGINS="http://preview.example")
 def test_a_configured_origin_can_read_etag_and_retry_after(client):
     response = client.get("/stations", headers={"Origin": "http://preview.example"})

@@ -53,7 +53,10 @@ def create_app(
     app = APIFlask(__name__, title="Wheeltap", version="1.0.0", docs_path=None)
     app.json = _JsonProvider(app)
     app.config.update(
-        load_config(environment), MAX_CONTENT_LENGTH=MAX_JSON_BYTES, COMPRESS_ALGORITHM="gzip"
+        load_config(environment),
+        MAX_CONTENT_LENGTH=MAX_JSON_BYTES,
+        COMPRESS_ALGORITHM="gzip",
+        COMPRESS_EVALUATE_CONDITIONAL_REQUEST=False,
     )
 
     init_request_logging(app)

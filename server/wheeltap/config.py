@@ -27,7 +27,8 @@ class _EnvironmentSchema(Schema):
         required=True,
         validate=Regexp(r"rediss?://", error="Must start with redis:// or rediss://."),
     )
-    SECRET_KEY = fields.String(required=True, validate=Length(min=32))
+    # Under the name SECRET_KEY, Flask would open a cookie session on every request.
+    SIGNING_KEY = fields.String(data_key="SECRET_KEY", required=True, validate=Length(min=32))
     PUBLIC_URL = _create_url_field()
     MEDIA_DIRECTORY = fields.String(required=True)
     CORS_ORIGINS = DelimitedList(fields.String(), load_default=list)

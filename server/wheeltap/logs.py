@@ -26,8 +26,9 @@ def configure_logging() -> None:
         JsonFormatter(["levelname", "name", "message"], timestamp=True, json_ensure_ascii=False)
     )
     logging.basicConfig(level=logging.INFO, handlers=[handler])
-    # Celery logs every run of the 5-second schedule at INFO.
-    logging.getLogger("celery").setLevel(logging.WARNING)
+    # At INFO, Celery logs every scheduled run, and Socket.IO every packet, tokens included.
+    for name in ("celery", "engineio.server", "socketio.server"):
+        logging.getLogger(name).setLevel(logging.WARNING)
 
 
 def _start_request() -> None:

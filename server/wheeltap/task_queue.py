@@ -25,7 +25,12 @@ def init_celery(app: Flask) -> Celery:
     celery_app.conf.update(
         broker_url=app.config["REDIS_URL"],
         broker_connection_max_retries=None,
-        broker_transport_options={"socket_connect_timeout": 2, "socket_timeout": 5},
+        broker_transport_options={
+            "socket_connect_timeout": 2,
+            "socket_timeout": 5,
+            # With it, a worker that loses Redis crashes while restoring its prefetched messages.
+            "ack_emulation": False,
+        },
         task_ignore_result=True,
         task_time_limit=30 * 60,
         worker_hijack_root_logger=False,

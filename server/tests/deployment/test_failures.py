@@ -1,6 +1,7 @@
 """Nothing accepted is lost or duplicated when a process dies."""
 
 import threading
+import time
 from concurrent.futures import ThreadPoolExecutor
 
 import psycopg
@@ -11,6 +12,7 @@ from flask import request
 from harness.client import open_socket
 from harness.loopback import wait_until
 from harness.records import build_conclusion
+from wheeltap.gateways.task_queue import PAUSE_AFTER_REQUEST_SECONDS
 
 STREAM_LENGTH = 24
 
@@ -80,6 +82,34 @@ def test_a_worker_killed_before_accountings_reply_repeats_the_same_request(
 
     first, second = (item for item in company.conclusion_requests if item["id"] == conclusion["id"])
     assert first == second
+
+
+def test_a_worker_with_a_prefetched_task_survives_the_loss_of_redis(deployment, company, client):
+    is_redis_lost = threading.Event()
+    held_ids = []
+
+    def count_lost_connections():
+        return deployment.worker.log_path.read_text().count("Connection to broker lost")
+
+    def hold_until_redis_is_lost():
+        held_ids.append(request.headers.get("Idempotency-Key"))
+        is_redis_lost.wait(60)
+
+    company.intercept_request = hold_until_redis_is_lost
+    # Two deliveries occupy both worker processes; the task of the third is prefetched.
+    for held_count in (1, 2, 2):
+        client.send_inspection(build_conclusion())
+        wait_until(lambda expected_count=held_count: len(held_ids) >= expected_count)
+        time.sleep(2 * PAUSE_AFTER_REQUEST_SECONDS)
+    earlier_count = count_lost_connections()
+    deployment.redis.kill()
+    wait_until(lambda: count_lost_connections() > earlier_count)
+    is_redis_lost.set()
+    deployment.redis.start()
+    conclusion = build_conclusion()
+    client.send_inspection(conclusion)
+
+    wait_until(lambda: conclusion["id"] in company.conclusions_by_key)
 
 
 def test_a_conclusion_accepted_without_redis_is_delivered_when_it_returns(

@@ -31,7 +31,7 @@ MAX_CODE_ATTEMPTS = 5
 
 
 def _hash_code(phone: str, code: str) -> str:
-    key = current_app.config["SECRET_KEY"].encode()
+    key = current_app.config["SIGNING_KEY"].encode()
     return hmac.new(key, f"sign-in:{phone}:{code}".encode(), hashlib.sha256).hexdigest()
 
 

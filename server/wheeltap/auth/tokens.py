@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
+from functools import lru_cache
 
 import jwt
 from apiflask import HTTPTokenAuth
@@ -9,7 +10,7 @@ from flask import current_app
 from sqlalchemy import ColumnElement, bindparam, select, update
 
 from wheeltap.auth.models import Employee
-from wheeltap.database import db, get_current_time
+from wheeltap.database import db, execute_autocommit, get_current_time
 
 TOKEN_LIFETIME = timedelta(days=30)
 _ALGORITHM = "HS256"
@@ -28,37 +29,38 @@ class TokenClaims:
     expires_at: datetime
 
 
-def _load_key() -> jwt.Key:
-    return jwt.Key.load(current_app.config["SECRET_KEY"], _ALGORITHM)
-
-
 def issue_token(user_id: str, token_version: int) -> tuple[str, datetime]:
     """Return a token and its expiry time."""
     expires_at = (get_current_time() + TOKEN_LIFETIME).replace(microsecond=0)
     payload = {"sub": user_id, "ver": token_version, "exp": expires_at}
-    return jwt.encode(payload, _load_key(), _ALGORITHM), expires_at
+    key = jwt.Key.load(current_app.config["SIGNING_KEY"], _ALGORITHM)
+    return jwt.encode(payload, key, _ALGORITHM), expires_at
+
+
+@lru_cache(maxsize=4096)
+def _verify_signature(token: str, signing_key: str) -> TokenClaims:
+    payload = jwt.decode(
+        token.encode(errors="replace"),
+        jwt.Key.load(signing_key, _ALGORITHM),
+        [_ALGORITHM],
+        options={"require": ["sub", "ver", "exp"]},
+    )
+    return TokenClaims(payload["sub"], payload["ver"], datetime.fromtimestamp(payload["exp"], UTC))
 
 
 def decode_token(token: str) -> TokenClaims | None:
-    """Check the signature and expiry of `token`, but not whether it was revoked."""
+    """Check the signature of `token`. `select_valid_claims` checks expiry and revocation."""
     try:
-        payload = jwt.decode(
-            token.encode(errors="replace"),
-            _load_key(),
-            [_ALGORITHM],
-            options={"require": ["sub", "ver", "exp"]},
-        )
+        return _verify_signature(token, current_app.config["SIGNING_KEY"])
     except jwt.InvalidTokenError:
         return None
-    return TokenClaims(payload["sub"], payload["ver"], datetime.fromtimestamp(payload["exp"], UTC))
 
 
 def select_valid_claims(candidates: set[TokenClaims]) -> set[TokenClaims]:
     """Return the `candidates` that are unexpired, unrevoked and of a current employee."""
     user_ids = [claims.user_id for claims in candidates]
-    # A connection of its own, so that a slow upload does not hold one while its body arrives.
-    with db.engine.connect() as connection:
-        versions = dict(connection.execute(_SELECT_TOKEN_VERSIONS, {"user_ids": user_ids}).all())
+    rows = execute_autocommit(_SELECT_TOKEN_VERSIONS, {"user_ids": user_ids})
+    versions = {row.key: row.token_version for row in rows}
     now = get_current_time()
     return {
         claims

@@ -3,15 +3,16 @@
 import json
 import logging
 import math
+from typing import Any
 
-from sqlalchemy import ColumnElement, Text, bindparam, cast, delete, func, select
+from sqlalchemy import ColumnElement, Row, Text, bindparam, cast, delete, func, select
 from sqlalchemy.dialects.postgresql import JSONB
 
 from wheeltap.catalog.car_numbers import is_valid_car_number
 from wheeltap.catalog.mirror import build_row, store_rows
 from wheeltap.catalog.models import Car, Station
 from wheeltap.catalog.sync import CARS
-from wheeltap.database import db, is_any_of
+from wheeltap.database import db, execute_autocommit, is_any_of
 from wheeltap.deliveries.models import Delivery, DeliveryState
 from wheeltap.errors import ApiError
 from wheeltap.gateways import get_gateways
@@ -43,6 +44,10 @@ _CAR_JSON = cast(
 _SELECT_CAR = select(_CAR_JSON, Car.is_listed).where(Car.key == bindparam("number"))
 
 
+def _find_car(number: str) -> Row[Any] | None:
+    return next(iter(execute_autocommit(_SELECT_CAR, {"number": number})), None)
+
+
 def _refresh_unlisted_car(number: str) -> None:
     """Make the mirror agree with accounting about the car `number`."""
     source = get_gateways().accounting.fetch_car(number)
@@ -60,17 +65,16 @@ def get_car_json(number: str) -> str:
     """Serve a detached car from the mirror, and ask accounting about any other."""
     if not is_valid_car_number(number):
         raise ApiError(422, "invalid_car_number")
-    car = db.session.execute(_SELECT_CAR, {"number": number}).first()
+    car = _find_car(number)
     if car and car.is_listed:
         return str(car.json)
-    db.session.close()  # Frees the connection while accounting is called.
     try:
         _refresh_unlisted_car(number)
     except GatewayError as error:
         logger.warning("Accounting could not be asked about a car: %s", error)
         if car is None:
             raise ApiError(503, "accounting_unavailable") from None
-    car = db.session.execute(_SELECT_CAR, {"number": number}).first()
+    car = _find_car(number)
     if car is None:
         raise ApiError(404, "car_not_found", format_message("car_not_found", number=number))
     return str(car.json)

@@ -1,13 +1,17 @@
+from sqlalchemy import select
+
+from wheeltap.database import db
 from wheeltap.inspections.models import Inspection
 from wheeltap.json_objects import JsonObject
-from wheeltap.media.service import find_inspection_media
+from wheeltap.media.models import MediaFile
 
 
 def build_accounting_payload(inspection: Inspection) -> JsonObject:
     """Return the conclusion with its receipt, its inspector, and each file's URL and SHA-256."""
+    media_files = db.session.scalars(select(MediaFile).filter_by(inspection_id=inspection.id))
     links = {
         str(media_file.id): {"url": media_file.url, "sha256": media_file.sha256}
-        for media_file in find_inspection_media(inspection.id, inspection.author_id)
+        for media_file in media_files
     }
 
     def add_links(items: list[JsonObject]) -> list[JsonObject]:

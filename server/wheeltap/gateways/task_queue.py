@@ -8,6 +8,7 @@ from wheeltap.task_queue import DELIVER_CONCLUSIONS_TASK
 
 logger = logging.getLogger(__name__)
 
+PAUSE_AFTER_REQUEST_SECONDS = 0.1
 PAUSE_AFTER_FAILURE_SECONDS = 10
 
 
@@ -19,11 +20,12 @@ class TaskQueueGateway:
     def request_delivery(self) -> None:
         """Start delivery ahead of the schedule.
 
-        After a failure the calls are skipped for a while, so that a Redis outage does not slow
-        every request. The schedule delivers whatever was not requested here.
+        One run delivers everything that is due, and the schedule starts one every 5 seconds. So
+        calls can be skipped: in a burst, and after a failure, when each would wait for Redis.
         """
         if time.monotonic() < self._paused_until:
             return
+        self._paused_until = time.monotonic() + PAUSE_AFTER_REQUEST_SECONDS
         try:
             self._celery_app.send_task(
                 DELIVER_CONCLUSIONS_TASK, expires=30, retry=False, ignore_result=True

@@ -9,6 +9,10 @@ from wheeltap.database import Model
 from wheeltap.json_objects import JsonObject
 
 
+def format_server_ref(received_at: datetime, serial_number: int) -> str:
+    return f"WT-{received_at.astimezone(UTC).year}-{serial_number:06d}"
+
+
 class Inspection(Model):
     """An accepted conclusion. A row never changes."""
 
@@ -31,4 +35,4 @@ class Inspection(Model):
 
     @property
     def server_ref(self) -> str:
-        return f"WT-{self.received_at.astimezone(UTC).year}-{self.serial_number:06d}"
+        return format_server_ref(self.received_at, self.serial_number)

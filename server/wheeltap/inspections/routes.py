@@ -28,7 +28,7 @@ def create_inspection(headers: JsonObject, conclusion: JsonObject) -> JsonObject
     if headers["idempotency_key"] != conclusion["id"]:
         text = format_message("invalid_field", field="Idempotency-Key", reason="Must equal id.")
         raise ApiError(422, "invalid_request", text)
-    return {"server_ref": accept_conclusion(conclusion, get_current_claims().user_id).server_ref}
+    return {"server_ref": accept_conclusion(conclusion, get_current_claims().user_id)}
 
 
 @blueprint.get("/inspections")

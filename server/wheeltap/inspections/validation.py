@@ -6,18 +6,21 @@ from uuid import UUID
 from sqlalchemy import bindparam, select
 
 from wheeltap.catalog.models import Car
-from wheeltap.database import db
+from wheeltap.database import db, execute_autocommit
 from wheeltap.errors import ApiError
 from wheeltap.inspections.models import Inspection
 from wheeltap.inspections.rules import find_violations
 from wheeltap.json_objects import JsonObject
-from wheeltap.media.models import MediaKind
-from wheeltap.media.service import find_inspection_media, is_on_disk
+from wheeltap.media.models import MediaFile, MediaKind
+from wheeltap.media.storage import is_on_disk
 from wheeltap.messages import format_message
 
-_SELECT_REPORTED_FAULTS = select(Car.record["faults"]).where(
+_SELECT_REPORTED_FAULTS = select(Car.record["faults"].label("faults")).where(
     Car.key == bindparam("car_number"),
     Car.record["detachmentId"].astext == bindparam("detachment_id"),
+)
+_SELECT_MEDIA = select(MediaFile.id, MediaFile.kind, MediaFile.relative_path).where(
+    MediaFile.inspection_id == bindparam("id"), MediaFile.author_id == bindparam("author_id")
 )
 
 
@@ -39,7 +42,8 @@ def _validate_rules(conclusion: JsonObject) -> None:
 
 def _validate_fault_coverage(conclusion: JsonObject) -> None:
     parameters = {name: conclusion[name] for name in ("car_number", "detachment_id")}
-    faults = db.session.scalar(_SELECT_REPORTED_FAULTS, parameters) or []
+    cars = execute_autocommit(_SELECT_REPORTED_FAULTS, parameters)
+    faults = cars[0].faults if cars else []
     covered_ids = {finding["fault_report_id"] for finding in conclusion["findings"]}
     if codes := [fault["code"] for fault in faults if fault["faultReportId"] not in covered_ids]:
         text = format_message("fault_not_covered", codes=", ".join(codes))
@@ -56,8 +60,9 @@ def _list_named_media(conclusion: JsonObject) -> Iterator[tuple[UUID, MediaKind]
 
 def _validate_media(conclusion: JsonObject) -> None:
     """Media of another author or inspection count as missing, and so does a row without a file."""
-    media_files = find_inspection_media(conclusion["id"], conclusion["author_id"])
-    stored = {(item.id, item.kind) for item in media_files if is_on_disk(item)}
+    parameters = {name: conclusion[name] for name in ("id", "author_id")}
+    media_files = execute_autocommit(_SELECT_MEDIA, parameters)
+    stored = {(item.id, item.kind) for item in media_files if is_on_disk(item.relative_path)}
     named = _list_named_media(conclusion)
     if missing_ids := [media_id for media_id, kind in named if (media_id, kind) not in stored]:
         text = format_message("missing_media", count=len(missing_ids))

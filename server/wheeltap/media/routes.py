@@ -11,8 +11,8 @@ from wheeltap.json_objects import JsonObject
 from wheeltap.media.formats import FORMATS
 from wheeltap.media.models import MediaFile
 from wheeltap.media.schemas import MediaUploadSchema, UploadedMediaSchema
-from wheeltap.media.service import MAX_MEDIA_BYTES, is_on_disk, store_media
-from wheeltap.media.storage import get_absolute_path
+from wheeltap.media.service import MAX_MEDIA_BYTES, store_media
+from wheeltap.media.storage import get_absolute_path, is_on_disk
 from wheeltap.openapi import ResponseDocs
 
 blueprint = APIBlueprint("media", __name__)
@@ -66,7 +66,7 @@ def upload_media(upload: JsonObject) -> JsonObject:
 def download_media(media_id: UUID) -> Response:
     """Download a photo or a voice note."""
     media_file = db.session.get(MediaFile, media_id)
-    if media_file is None or not _can_read(media_file) or not is_on_disk(media_file):
+    if media_file is None or not _can_read(media_file) or not is_on_disk(media_file.relative_path):
         raise ApiError(404, "not_found")
     response = send_file(
         get_absolute_path(media_file.relative_path),

@@ -1,9 +1,7 @@
 import hashlib
 from pathlib import PurePath
 from typing import IO
-from uuid import UUID
 
-from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from werkzeug.utils import secure_filename
 
@@ -66,14 +64,3 @@ def store_media(upload: JsonObject, author_id: str) -> MediaFile:
     if any(getattr(stored, name) != value for name, value in identity.items()):
         raise ApiError(409, "media_conflict")
     return stored
-
-
-def find_inspection_media(inspection_id: UUID, author_id: str) -> list[MediaFile]:
-    statement = select(MediaFile).where(
-        MediaFile.inspection_id == inspection_id, MediaFile.author_id == author_id
-    )
-    return list(db.session.scalars(statement))
-
-
-def is_on_disk(media_file: MediaFile) -> bool:
-    return get_absolute_path(media_file.relative_path).is_file()

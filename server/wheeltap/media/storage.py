@@ -14,6 +14,10 @@ def get_absolute_path(relative_path: str) -> Path:
     return media_directory / relative_path
 
 
+def is_on_disk(relative_path: str) -> bool:
+    return get_absolute_path(relative_path).is_file()
+
+
 def _sync_directory(directory: Path) -> None:
     descriptor = os.open(directory, os.O_RDONLY)
     try:
