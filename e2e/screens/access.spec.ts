@@ -29,6 +29,10 @@ test('sign-in', async ({ page }) => {
   await submitPhone(page, '+7 999 000 00 01');
   await reviewWhenShown(page, 'Number not registered', 'sign-in-not-employee');
 
+  // The test stack has no resend interval.
+  await page.route('**/auth/sms/request', async (route) =>
+    route.fulfill({ response: await route.fetch(), json: { resendAfterSeconds: 60 } }),
+  );
   await submitPhone(page, phone);
   await reviewWhenShown(page, 'Enter the code', 'sign-in-code');
   const code = await readLastSmsCode(phone);
@@ -104,6 +108,17 @@ test('Profile', async ({ page, session }) => {
 
   await pressButton(page, 'Change PIN');
   await reviewWhenShown(page, 'Current PIN', 'change-pin');
+  await typePin(page, PIN);
+  await reviewWhenShown(page, 'New PIN', 'change-pin-new');
+  await submitNewPin(page, '4321');
+  await submitNewPin(page, '4321');
+  await reviewWhenShown(page, 'PIN changed', 'change-pin-saved');
+  await pressButton(page, 'OK');
+
+  await page.evaluate(() =>
+    window.wheeltapDev.services.session.getState().endSession('unauthorized'),
+  );
+  await reviewWhenShown(page, 'Your session has expired', 'sign-in-session-expired');
 });
 
 test('signing out offline with a queued inspection', async ({ page, session }) => {
@@ -132,7 +147,11 @@ test('signing out offline with a queued inspection', async ({ page, session }) =
   await reviewWhenShown(page, 'No network', 'sign-in-offline');
 });
 
-test('start-up failure', async ({ page }) => {
+test('start-up failures', async ({ page }) => {
   await launchApp(page, { secureStore: { isAvailable: false } });
-  await reviewWhenShown(page, 'Couldn’t read your sign-in', 'startup-failure');
+  await reviewWhenShown(page, 'Couldn’t read your sign-in', 'startup-secure-store');
+
+  await page.evaluate(() => window.wheeltapDev.device.sql.execute('PRAGMA user_version = 999'));
+  await pressButton(page, 'Try again');
+  await reviewWhenShown(page, 'Couldn’t open your inspections', 'startup-database');
 });

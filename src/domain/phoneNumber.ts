@@ -11,8 +11,9 @@ export function parsePhoneNumber(text: string, region: CountryCode): string | nu
   return phoneNumber?.isPossible() ? phoneNumber.number : null;
 }
 
+/** The international form, with no-break spaces so that it wraps as one word. */
 export function formatPhoneNumber(e164Number: string): string {
-  return formatIncompletePhoneNumber(e164Number);
+  return formatIncompletePhoneNumber(e164Number).replace(/ /g, '\u00A0');
 }
 
 /** Formats the field's `text` after an edit of `previousText`. */

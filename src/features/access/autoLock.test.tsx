@@ -54,6 +54,20 @@ test('text that only the screen holds survives the lock', async () => {
   expect(screen.getByDisplayValue('Taiga')).toBeVisible();
 });
 
+test('an open finding editor returns after the PIN, with its reading', async () => {
+  const app = await renderUnlockedApp();
+  await act(() => storeInspection(app, buildInspection()));
+  await pressButton(/5373\s6211/);
+  await pressButton(/Thin flange/);
+  await fireEvent.changeText(await screen.findByLabelText(/^Flange thickness/), '24,');
+
+  await leaveApp(app, LOCK_TIMEOUT_MS);
+  expect(screen.queryByDisplayValue('24,')).toBeNull();
+  await typePin(SAMPLE_PIN);
+
+  expect(screen.getByDisplayValue('24,')).toBeVisible();
+});
+
 test('the lock dismisses the keyboard', async () => {
   const app = await renderUnlockedApp();
   const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');

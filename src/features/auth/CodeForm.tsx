@@ -61,7 +61,7 @@ export function CodeForm({
     <>
       <View style={styles.recipient}>
         <Text tone="secondary" style={styles.recipientText}>
-          {t('code.sentTo', { phone: formatPhoneNumber(phone).replaceAll(' ', '\u00A0') })}
+          {t('code.sentTo', { phone: formatPhoneNumber(phone) })}
         </Text>
         <Button
           variant="text"

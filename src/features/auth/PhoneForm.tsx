@@ -32,10 +32,10 @@ export function PhoneForm({ signIn, initialPhone }: PhoneFormProps): ReactElemen
   const region = appInfo.phoneRegion;
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(createPhoneSchema(region)),
-    defaultValues: { phone: formatPhoneNumber(initialPhone ?? '') },
+    defaultValues: { phone: formatPhoneInput(initialPhone ?? '', '', region) },
   });
   const { field, fieldState } = useController({ control, name: 'phone' });
-  const exampleNumber = getExampleNumber(region, exampleNumbers)?.formatInternational();
+  const exampleNumber = formatPhoneNumber(getExampleNumber(region, exampleNumbers)?.number ?? '');
   const { error } = signIn;
 
   function handleChange(text: string): void {

@@ -1,6 +1,8 @@
+import { useRef } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 
 import { useServices } from '@/services/ServicesContext';
@@ -28,6 +30,7 @@ export function SignInScreen(): ReactElement {
   const { access, session: sessionStore } = useServices();
   const { session, signOutReason, signedOutPhone } = useStore(sessionStore);
   const signIn = useSignIn();
+  const scrollView = useRef<KeyboardAwareScrollViewRef>(null);
   const codeRequest = signIn.step === 'code' ? signIn.codeRequest : null;
   // With a session, this screen was opened by "Forgot PIN".
   const returnToPin = session ? access.cancelPinReset : undefined;
@@ -38,9 +41,18 @@ export function SignInScreen(): ReactElement {
     codeRequest ? () => signIn.openStep('phone') : (returnToPin ?? BackHandler.exitApp),
   );
 
+  function revealError(): void {
+    if (signIn.error) scrollView.current?.scrollToEnd();
+  }
+
   return (
     <Screen variant="gradient">
-      <ScrollContent bottomOffset={KEYBOARD_OFFSET} contentContainerStyle={styles.content}>
+      <ScrollContent
+        ref={scrollView}
+        onContentSizeChange={revealError}
+        bottomOffset={KEYBOARD_OFFSET}
+        contentContainerStyle={styles.content}
+      >
         <SignInHeader onBack={returnToPin} />
         <Card style={styles.card}>
           <Text role="heading" variant="title">

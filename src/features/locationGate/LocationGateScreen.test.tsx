@@ -83,6 +83,12 @@ test('without a system prompt for location services, the settings open', async (
   expect(device.lifecycle.openSettingsCount).toBe(1);
 });
 
+test('iOS gets directions to the location services switch', async () => {
+  await openApp({ access: 'servicesOff' });
+
+  expect(screen.getByText(/Privacy & Security → Location Services/)).toBeVisible();
+});
+
 test('the search times out after 20 s, and Retry starts it again', async () => {
   await openApp({ position: null });
   expect(getHeading('Finding your location')).toBeVisible();

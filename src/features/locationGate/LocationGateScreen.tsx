@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 
 import { DraftsSafeNote } from '@/features/access/DraftsSafeNote';
 import { BottomBar } from '@/shared/components/BottomBar';
@@ -42,7 +42,6 @@ export function LocationGateScreen(): ReactElement {
   const { state } = gate;
   const { icon, tone, actions } = layouts[state];
   const title = t(`titles.${state}`);
-  const message = state === 'timedOut' ? t('common:locationUnavailable') : t(`messages.${state}`);
   const labels: Record<GateAction, string> = {
     allow: t('allow'),
     enableServices: t('enableServices'),
@@ -53,10 +52,17 @@ export function LocationGateScreen(): ReactElement {
   useAnnouncement(title);
   useHardwareBack(BackHandler.exitApp);
 
+  function getMessage(): string {
+    if (state === 'timedOut') return t('common:locationUnavailable');
+    // iOS lets an app neither turn the services on nor open their page, so it gets directions.
+    if (state === 'servicesOff' && Platform.OS === 'ios') return t('messages.servicesOffIos');
+    return t(`messages.${state}`);
+  }
+
   return (
     <Screen variant="plain">
       <ScrollContent>
-        <EmptyState icon={icon} tone={tone} title={title} message={message}>
+        <EmptyState icon={icon} tone={tone} title={title} message={getMessage()}>
           {state === 'searching' && <Spinner size="large" />}
           {tone === 'amber' && <DraftsSafeNote />}
         </EmptyState>

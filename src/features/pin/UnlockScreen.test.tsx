@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import {
+  advanceTime,
   createReturningApp,
   findHome,
   mockHardwareBack,
@@ -124,6 +125,23 @@ describe('Forgot PIN', () => {
     await pressBack();
 
     expect(screen.getByText('Enter your PIN')).toBeVisible();
+  });
+
+  test('left during the check of another user’s code, opens nothing of the first user', async () => {
+    const app = await openLockScreen();
+    await pressButton(/Forgot PIN/);
+    app.api.interceptRequests(({ path }) =>
+      path === '/auth/sms/verify'
+        ? new Promise((resolve) => setTimeout(() => resolve(undefined), 5000))
+        : undefined,
+    );
+    await signInByPhone(app, '+79005550124');
+    await pressButton('Back to PIN');
+    app.device.secureStore.setAvailable(false);
+
+    await advanceTime(5000);
+
+    expect(queryHome()).toBeNull();
   });
 
   test('leads to a new PIN after the code', async () => {

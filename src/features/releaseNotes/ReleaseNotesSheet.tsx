@@ -37,7 +37,6 @@ function ReleaseNotesContent(): ReactElement {
   if (notes.isError) {
     return (
       <ErrorState
-        isCompact
         icon="cloud-off-outline"
         title={t('loadFailed.title')}
         message={t('loadFailed.message')}
@@ -46,7 +45,7 @@ function ReleaseNotesContent(): ReactElement {
     );
   }
   if (notes.data.length === 0)
-    return <EmptyState isCompact icon="text-box-outline" message={t('empty', { version })} />;
+    return <EmptyState icon="text-box-outline" message={t('empty', { version })} />;
   return (
     <>
       <Pill

@@ -85,7 +85,9 @@ export function createAccess({ device, repositories, session, dialog }: CoreServ
     },
 
     async signIn(newSession) {
-      if (lock.getState().status === 'resettingPin') {
+      // A session still exists when the user left the PIN reset while its code was being verified.
+      if (lock.getState().status === 'resettingPin' || session.getState().session) {
+        lock.setState({ status: 'resettingPin' });
         await session.getState().storeSession(newSession);
         await pin.getState().deletePin();
         lock.setState({ status: 'unlocked' });

@@ -4,13 +4,14 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import { useEffect, useEffectEvent, useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useServices } from '@/services/ServicesContext';
 
+import { useHardwareBack } from '../hooks/useHardwareBack';
 import { createStyles } from '../theme/createStyles';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -96,19 +97,14 @@ function useCloseRequests(onClose: () => void): void {
   const { dialog } = useServices();
   const requestClose = useEffectEvent(onClose);
 
-  useEffect(() => {
-    const backSubscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      requestClose();
-      return true;
-    });
-    const unsubscribe = dialog.subscribe((state, previousState) => {
-      if (state.dismissalCount !== previousState.dismissalCount) requestClose();
-    });
-    return () => {
-      backSubscription.remove();
-      unsubscribe();
-    };
-  }, [dialog]);
+  useHardwareBack(onClose);
+  useEffect(
+    () =>
+      dialog.subscribe((state, previousState) => {
+        if (state.dismissalCount !== previousState.dismissalCount) requestClose();
+      }),
+    [dialog],
+  );
 }
 
 function SheetBackdrop(props: BottomSheetBackdropProps): ReactElement {
