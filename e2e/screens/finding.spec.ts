@@ -119,6 +119,36 @@ test('a finding at its limits', async ({ page }) => {
   await reviewText(page, 'voice notes is the limit', 'finding-voice-limit');
 });
 
+test('playback, a lost recording and a missing catalog', async ({ page }) => {
+  await openSeededFinding(page, addEvidence(buildInspection(), 0, 2));
+  await page.evaluate(() => {
+    const { audio } = window.wheeltapDev.device;
+    audio.startPlayback = () => {
+      audio.startPlayback = (_uri, listener) => {
+        listener.onProgress(6);
+        return Promise.resolve({ stop: () => listener.onEnd() });
+      };
+      return Promise.reject(new Error('Audio session is busy'));
+    };
+  });
+  await pressButton(page, 'Play voice note 2');
+  await pressButton(page, 'Play voice note 1');
+  await reviewText(page, 'This voice note can’t be played', 'finding-playback');
+
+  await pressButton(page, 'Record voice note');
+  await expect(page.getByRole('button', { name: 'Stop recording' })).toBeVisible();
+  await restartApp(page);
+  await reviewText(page, 'A voice note was not saved', 'finding-recording-lost');
+  await pressButton(page, 'OK');
+
+  await pressButton(page, 'Back');
+  await page.evaluate(() => {
+    window.wheeltapDev.services.repositories.catalogs.listFaultCodes = () => Promise.resolve([]);
+  });
+  await pressButton(page, 'Add fault');
+  await reviewText(page, 'The fault catalog isn’t', 'extra-fault-no-catalog');
+});
+
 test('camera', async ({ page }) => {
   const device = await page.evaluateHandle(() => window.wheeltapDev.device);
   await openSeededFinding(page, buildInspection());

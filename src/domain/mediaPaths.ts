@@ -1,4 +1,6 @@
-import type { Finding, Photo } from './finding';
+import type { Photo } from './finding';
+import { listPhotos, listVoiceNotes } from './inspection';
+import type { Inspection } from './inspection';
 
 export function getMediaDirectory(inspectionId: string): string {
   return `media/${inspectionId}`;
@@ -16,13 +18,10 @@ export function getVoiceNotePath(inspectionId: string, mediaId: string): string 
   return `${getMediaDirectory(inspectionId)}/${mediaId}.m4a`;
 }
 
-/** Every file of the given media, thumbnails included. */
-export function listMediaPaths({
-  photos,
-  voiceNotes,
-}: Pick<Finding, 'photos' | 'voiceNotes'>): string[] {
+/** Every file that the inspection names, thumbnails included. */
+export function listMediaPaths(inspection: Inspection): string[] {
   return [
-    ...photos.flatMap(({ path, thumbnailPath }) => [path, thumbnailPath]),
-    ...voiceNotes.map(({ path }) => path),
+    ...listPhotos(inspection).flatMap(({ path, thumbnailPath }) => [path, thumbnailPath]),
+    ...listVoiceNotes(inspection).map(({ path }) => path),
   ];
 }

@@ -1,7 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { listPhotos, listVoiceNotes } from '@/domain/inspection';
-import type { Inspection } from '@/domain/inspection';
 import type { InspectionEdit } from '@/domain/inspectionEdits';
 import { listMediaPaths } from '@/domain/mediaPaths';
 import { useServices } from '@/services/ServicesContext';
@@ -13,10 +11,6 @@ type DeleteEvidence = (
   question: { title: string; message: string },
   removal: InspectionEdit,
 ) => Promise<boolean>;
-
-function listInspectionPaths(inspection: Inspection): string[] {
-  return listMediaPaths({ photos: listPhotos(inspection), voiceNotes: listVoiceNotes(inspection) });
-}
 
 /**
  * Asks for a confirmation, stores `removal`, and only then deletes the files that the inspection
@@ -40,12 +34,12 @@ export function useDeleteEvidence(inspectionId: string): DeleteEvidence {
 
     let previousPaths: string[] = [];
     const edited = await editInspection((inspection) => {
-      previousPaths = listInspectionPaths(inspection);
+      previousPaths = listMediaPaths(inspection);
       return removal(inspection);
     });
     if (!edited) return false;
 
-    const keptPaths = new Set(listInspectionPaths(edited));
+    const keptPaths = new Set(listMediaPaths(edited));
     for (const path of previousPaths) if (!keptPaths.has(path)) files.deleteFile(path);
     return true;
   };

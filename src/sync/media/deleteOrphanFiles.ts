@@ -1,5 +1,4 @@
 import type { FileGateway } from '@/device/files/FileGateway';
-import { listPhotos, listVoiceNotes } from '@/domain/inspection';
 import { getMediaDirectory, listMediaPaths } from '@/domain/mediaPaths';
 import type { CoreServices } from '@/services/createServices';
 
@@ -19,7 +18,6 @@ export function deleteUnreferencedFiles(
  */
 export async function deleteOrphanFiles({ device, repositories }: CoreServices): Promise<void> {
   for (const inspection of await repositories.inspections.listUnsentInspections()) {
-    const media = { photos: listPhotos(inspection), voiceNotes: listVoiceNotes(inspection) };
-    deleteUnreferencedFiles(device.files, inspection.id, listMediaPaths(media));
+    deleteUnreferencedFiles(device.files, inspection.id, listMediaPaths(inspection));
   }
 }
