@@ -1,6 +1,9 @@
 import { expect } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
-import { setDecision, setSummary } from '@/domain/inspectionEdits';
+import { listPhotos } from '@/domain/inspection';
+import type { Inspection } from '@/domain/inspection';
+import { setDecision, setFindingFields, setSummary } from '@/domain/inspectionEdits';
 import { applyEdits, completeInspection, getSampleCar } from '@dev/testing/sampleData';
 import {
   buildConfirmedInspection,
@@ -26,6 +29,34 @@ const MAX_HTML_BYTES = 5_000_000;
 const ROTATED_EXIF_SEGMENT = [
   ...Buffer.from('ffe100224578696600004d4d002a00000008000101120003000000010006000000000000', 'hex'),
 ];
+
+/**
+ * Stores the inspection with thumbnails of the camera's 5 scenes. The scenes are smoother than
+ * photographs, so a JPEG quality above the app's brings them to about 30 KB each.
+ */
+function seedWithLargeThumbnails(page: Page, inspection: Inspection) {
+  const thumbnailPaths = listPhotos(inspection).map(({ thumbnailPath }) => thumbnailPath);
+  return page.evaluate(
+    async ([content, paths]) => {
+      const { device, services } = window.wheeltapDev;
+      const sceneCount = 5;
+      for (const [index, path] of paths.entries()) {
+        if (index >= sceneCount) {
+          await device.files.copyFile(paths[index % sceneCount]!, path);
+          continue;
+        }
+        const photoUri = (await device.camera.capturePhoto())!;
+        const options = { maxSidePixels: 400, quality: 0.91 };
+        await device.files.moveToDocuments(
+          await device.images.resizeToJpeg(photoUri, options),
+          path,
+        );
+      }
+      await services.repositories.inspections.addInspection(content);
+    },
+    [inspection, thumbnailPaths] as const,
+  );
+}
 
 test('acceptance 11: Save PDF on a sent inspection shares a PDF with the coordinates and all findings', async ({
   page,
@@ -71,9 +102,12 @@ test('a 15-fault report with 100 photos is under 5 MB, and no page splits a phot
     ...finding,
     photos: finding.photos.slice(0, [10, 6, 4][index % 3]),
   }));
-  const inspection = markAsSent({ ...complete, findings });
   await launchSignedIn(page, session);
-  await openSeededInspection(page, inspection);
+  await seedWithLargeThumbnails(
+    page,
+    markAsSent({ ...complete, findings, userId: session.user.id }),
+  );
+  await page.getByText('5373 6211').click();
 
   const { html } = await sharePdf(page);
 
@@ -111,6 +145,28 @@ test('a Russian draft prints in Russian, marked as not sent on every page', asyn
   expect(text.match(/Ш/g)).toHaveLength(200);
   expect(text).toContain('27,5 mm');
   for (const pageText of pageTexts) expect(pageText).toContain('Не отправлен');
+});
+
+test('a summary and a comment longer than a page are printed whole', async ({ page, session }) => {
+  const buildLines = (prefix: string) =>
+    Array.from({ length: 90 }, (_, index) => `${prefix} ${index}.`);
+  const confirmed = buildConfirmedInspection();
+  const inspection = applyEdits(
+    confirmed,
+    setSummary(buildLines('Summary line').join('\n')),
+    setFindingFields(confirmed.findings[0]!.id, { text: buildLines('Comment line').join('\n') }),
+  );
+  await launchSignedIn(page, session);
+  await openSeededInspection(page, markAsSent(inspection));
+
+  const { html } = await sharePdf(page);
+
+  const { text, images } = await printReport(page, html);
+  expect(text.match(/\w+ line \d+\./g)).toEqual([
+    ...buildLines('Summary line'),
+    ...buildLines('Comment line'),
+  ]);
+  expect(images).toHaveLength(1);
 });
 
 test('a photo with a 90-degree orientation tag is upright in the PDF', async ({

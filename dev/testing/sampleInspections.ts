@@ -12,6 +12,7 @@ import {
   setFindingFields,
 } from '@/domain/inspectionEdits';
 import { getVoiceNotePath } from '@/domain/mediaPaths';
+import type { FaultCode } from '@/shared/api/types';
 
 import faultCodes from '../data/fault-codes.json';
 import {
@@ -75,7 +76,7 @@ export function buildDetailedInspection(): Inspection {
 /** A draft of a car that has the first `faultCount` codes of the catalog reported. */
 export function buildManyFaultInspection(faultCount: number): Inspection {
   const car = getSampleCar();
-  const codes = faultCodes.slice(0, faultCount);
+  const codes: FaultCode[] = faultCodes.slice(0, faultCount);
   const faults = codes.map(({ code, title, measurementTemplates }) => ({
     faultReportId: `${car.detachmentId}-${code}`,
     code,

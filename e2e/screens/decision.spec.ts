@@ -12,6 +12,7 @@ import {
 import {
   buildConfirmedInspection,
   buildDetailedInspection,
+  buildManyFaultInspection,
   markAsSent,
 } from '@dev/testing/sampleInspections';
 
@@ -90,6 +91,22 @@ test('an unfinished inspection', async ({ page, session }) => {
   await page.evaluate(() => window.wheeltapDev.device.pdf.setNextOutcome('failure'));
   await tapButton(page, 'Save PDF');
   await reviewState(page, 'report-pdf-failed');
+});
+
+test('a car without faults, on a full phone', async ({ page, session }) => {
+  await launchSignedIn(page, session);
+  await openSeededInspection(page, buildManyFaultInspection(0));
+  await tapButton(page, 'Decision');
+  await reviewState(page, 'decision-no-faults');
+
+  await page.evaluate(() => {
+    const { inspections } = window.wheeltapDev.services.repositories;
+    inspections.editInspection = () => Promise.reject(new Error('database or disk is full'));
+  });
+  await page.getByRole('textbox', { name: 'Summary' }).fill('No defect found.');
+  await tapButton(page, 'OK');
+  await page.getByText('This text is not saved').scrollIntoViewIfNeeded();
+  await reviewState(page, 'decision-summary-not-saved');
 });
 
 test('a failed inspection', async ({ page, session }) => {

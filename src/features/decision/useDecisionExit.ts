@@ -1,8 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { useDialog } from '@/shared/hooks/useDialog';
+import { useConfirmLeaving } from '@/shared/hooks/useConfirmLeaving';
 
 import type { ConclusionSender } from './send/useSendConclusion';
 
@@ -15,20 +14,8 @@ export function useDecisionExit(
   { phase, cancelWaiting }: ConclusionSender,
   isSummaryUnsaved: boolean,
 ): void {
-  const { t } = useTranslation('finding');
   const navigation = useNavigation();
-  const dialog = useDialog();
-
-  function confirmLeaving(): Promise<boolean> {
-    return dialog.confirm({
-      icon: 'content-save-alert',
-      title: t('unsaved.title'),
-      message: t('unsaved.message'),
-      confirmLabel: t('unsaved.leave'),
-      cancelLabel: t('unsaved.stay'),
-      isCancelPrimary: true,
-    });
-  }
+  const confirmLeaving = useConfirmLeaving();
 
   usePreventRemove(phase === 'sending' || isSummaryUnsaved, ({ data }) => {
     if (phase === 'sending') return cancelWaiting();

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { FaultCodeBadge } from '@/shared/components/FaultCodeBadge';
 import { Text } from '@/shared/components/Text';
+import { VerdictPill } from '@/shared/components/VerdictPill';
 import { createStyles } from '@/shared/theme/createStyles';
 
 import type { ReportFinding } from './model/Report';
@@ -15,9 +16,7 @@ export function FindingHeading({ finding }: { finding: ReportFinding }): ReactEl
       <FaultCodeBadge code={finding.code} verdict={finding.verdict} />
       <View style={styles.texts}>
         <Text variant="label">{finding.title}</Text>
-        <Text variant="caption" weight="semiBold" tone={finding.verdictMark.tone}>
-          {finding.verdictMark.label}
-        </Text>
+        <VerdictPill verdict={finding.verdict} />
         {finding.remarks.map((remark) => (
           <Text key={remark} variant="caption" tone="secondary">
             {remark}
@@ -36,5 +35,5 @@ const useStyles = createStyles(({ spacing }) => ({
     alignItems: 'center',
     gap: spacing.md,
   },
-  texts: { flex: 1, gap: 2 },
+  texts: { flex: 1, gap: spacing.xs },
 }));

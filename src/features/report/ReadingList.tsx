@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { Icon } from '@/shared/components/Icon';
 import { Text } from '@/shared/components/Text';
+import { toneIcons } from '@/shared/components/toneIcons';
 import { createStyles } from '@/shared/theme/createStyles';
 
 import type { ReportReading } from './model/Report';
@@ -29,9 +31,17 @@ export function ReadingList({ readings }: { readings: ReportReading[] }): ReactE
               {norm}
             </Text>
             {assessment && (
-              <Text variant="caption" weight="semiBold" tone={assessment.tone} style={styles.text}>
-                {assessment.label}
-              </Text>
+              <View style={styles.assessment}>
+                <Icon name={toneIcons[assessment.tone]} size={15} tone={assessment.tone} />
+                <Text
+                  variant="caption"
+                  weight="semiBold"
+                  tone={assessment.tone}
+                  style={styles.text}
+                >
+                  {assessment.label}
+                </Text>
+              </View>
             )}
           </View>
         </View>
@@ -54,5 +64,6 @@ const useStyles = createStyles(({ colors, spacing, radii }) => ({
     justifyContent: 'space-between',
     columnGap: spacing.md,
   },
+  assessment: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   text: { flexShrink: 1 },
 }));

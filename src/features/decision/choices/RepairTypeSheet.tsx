@@ -17,7 +17,7 @@ import { NextRepairBanner } from './NextRepairBanner';
 import { useStoreDecision } from './useStoreDecision';
 
 const REPAIR_TYPES = ['current', 'depot', 'capital'] as const;
-const SHEET_HEIGHT = 430;
+const SHEET_HEIGHT = 400;
 
 interface RepairTypeListProps {
   inspection: Inspection;

@@ -10,7 +10,7 @@ import { SheetList } from '@/shared/components/SheetList';
 import type { IconName } from '@/shared/theme/IconName';
 
 const TITLE_HEIGHT = 100;
-const ROW_HEIGHT = 68;
+const ROW_HEIGHT = 60;
 const MAX_VISIBLE_ROW_COUNT = 6;
 
 interface MissingItemsSheetProps {

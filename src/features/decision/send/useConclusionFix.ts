@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/services/ServicesContext';
@@ -21,6 +21,9 @@ export function useConclusionFix(): ConclusionFix {
   const dialog = useDialog();
   const [isWaiting, setIsWaiting] = useState(false);
   const resolveCancellation = useRef<(result: null) => void>(null);
+
+  // The end of the session unmounts the screen during a wait.
+  useEffect(() => () => resolveCancellation.current?.(null), []);
 
   async function waitForFix(): Promise<Fix | null> {
     const cancellation = new Promise<null>((resolve) => (resolveCancellation.current = resolve));

@@ -138,7 +138,7 @@ describe('without a fresh fix', () => {
     await sendWithoutSignal();
 
     for (const option of screen.getAllByRole('radio')) expect(option).toBeDisabled();
-    expect(screen.getByPlaceholderText(/Why you decided so/)).toBeDisabled();
+    expect(screen.getByPlaceholderText(/Reasons for your decision/)).toBeDisabled();
     expect(screen.getByRole('button', { name: 'Draft from findings' })).toBeDisabled();
     expect(screen.getByRole('button', { name: /Thin flange/ })).toBeDisabled();
   });
@@ -151,6 +151,16 @@ describe('without a fresh fix', () => {
 
     await waitFor(() => expect(screen.getByRole('button', { name: 'Send' })).toBeEnabled());
     expect((await app.getStoredInspection()).status).toBe('ready');
+  });
+
+  test('unmounting ends the wait, and a later fix sends nothing', async () => {
+    const app = await sendWithoutSignal();
+    const sendInspection = jest.spyOn(app.services.sync, 'sendInspection');
+
+    await screen.unmount();
+    await restoreSignal(app);
+
+    expect(sendInspection).not.toHaveBeenCalled();
   });
 
   test('the timeout shows the location message, and Retry sends once there is a fix', async () => {

@@ -4,14 +4,10 @@ import { setDecision, setSummary } from '@/domain/inspectionEdits';
 import { LIMITS } from '@/domain/limits';
 import { openInspectionScreen, pressButton, pressRadio } from '@dev/testing/openInspectionScreen';
 import { applyEdits, buildInspection, completeInspection } from '@dev/testing/sampleData';
-import {
-  buildConfirmedInspection,
-  buildDetailedInspection,
-  buildManyFaultInspection,
-} from '@dev/testing/sampleInspections';
+import { buildDetailedInspection, buildManyFaultInspection } from '@dev/testing/sampleInspections';
 
 function getField() {
-  return screen.getByPlaceholderText(/Why you decided so/);
+  return screen.getByPlaceholderText(/Reasons for your decision/);
 }
 
 async function waitForStoredSummary(app, expected) {
@@ -88,16 +84,26 @@ test('drafting replaces typed text after a confirmation', async () => {
   expect(await waitForStoredSummary(app, /^Fault 102/)).not.toContain('My own words');
 });
 
-test('an unedited draft is replaced without a question', async () => {
-  const app = await openInspectionScreen('Decision', buildConfirmedInspection());
-  await pressButton('Draft from findings');
-  await pressRadio(/Confirm transfer/);
-  await screen.findByRole('radio', { name: /Confirm transfer/, checked: true });
-
+test('an unedited draft follows a change of the decision', async () => {
+  const app = await openWithSummary('');
   await pressButton('Draft from findings');
 
-  expect(await waitForStoredSummary(app, 'Transfer')).toMatch(/fleet confirmed\.$/);
+  await pressRadio(/Reject transfer/);
+
+  expect(await waitForStoredSummary(app, /fleet rejected/)).not.toContain('fleet confirmed');
 });
+
+test.each(['', 'My own words'])(
+  'a change of the decision leaves the summary "%s" as it is',
+  async (summary) => {
+    await openWithSummary(summary);
+
+    await pressRadio(/Reject transfer/);
+    await screen.findByRole('radio', { name: /Reject transfer/, checked: true });
+
+    expect(getField()).toHaveDisplayValue(summary);
+  },
+);
 
 test('with nothing saved, drafting says what to do first', async () => {
   await openInspectionScreen('Decision', buildInspection());

@@ -1,17 +1,14 @@
-import { useRef } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Inspection } from '@/domain/inspection';
 import { LIMITS } from '@/domain/limits';
-import { useReportLocale } from '@/features/report/useReportLocale';
 import { Button } from '@/shared/components/Button';
 import { SectionHeader } from '@/shared/components/SectionHeader';
 import { TextField } from '@/shared/components/TextField';
-import { useDialog } from '@/shared/hooks/useDialog';
 
-import { draftSummary } from './draftSummary';
+import { useSummaryDraft } from './useSummaryDraft';
 import type { SummaryField } from './useSummaryField';
 
 interface SummarySectionProps {
@@ -26,34 +23,7 @@ export function SummarySection({
   isDisabled,
 }: SummarySectionProps): ReactElement {
   const { t } = useTranslation('decision');
-  const locale = useReportLocale();
-  const dialog = useDialog();
-  const lastDraft = useRef('');
-
-  function confirmReplacement(): Promise<boolean> {
-    return dialog.confirm({
-      icon: 'file-replace-outline',
-      title: t('summary.replace.title'),
-      message: t('summary.replace.message'),
-      confirmLabel: t('summary.replace.confirm'),
-      cancelLabel: t('summary.replace.cancel'),
-      isCancelPrimary: true,
-    });
-  }
-
-  async function insertDraft(): Promise<void> {
-    const draft = draftSummary(inspection, t, locale);
-    if (draft === '') {
-      const title = t('summary.nothingToDraft.title');
-      return dialog.alert({ tone: 'blue', title, message: t('summary.nothingToDraft.message') });
-    }
-    if (draft === field.text) return;
-    const hasTypedText = field.text.trim() !== '' && field.text !== lastDraft.current;
-    if (hasTypedText && !(await confirmReplacement())) return;
-    lastDraft.current = draft;
-    await field.storeText(draft);
-  }
-
+  const insertDraft = useSummaryDraft(inspection, field, isDisabled);
   return (
     <View>
       <SectionHeader
@@ -70,6 +40,7 @@ export function SummarySection({
       />
       <TextField
         multiline
+        numberOfLines={7}
         isLabelHidden
         label={t('summary.title')}
         placeholder={t('summary.placeholder')}

@@ -111,6 +111,10 @@ test('the parts of a draft that are still missing are named', () => {
   expect(getValues(report.location)['At conclusion']).toBe('Recorded on sending');
 });
 
+test('an undecided draft states no action', () => {
+  expect(getValues(buildReportOf(buildInspection()).decision)).not.toHaveProperty('Action');
+});
+
 test('a passport date that is not on record says so', () => {
   const report = buildReportOf({ ...sent, car: { ...sent.car, lastCapitalRepair: null } });
 

@@ -77,7 +77,10 @@ export function buildReport(
       emptyText: t('equipment.none'),
       fields: describeEquipment(inspection.equipment, locale),
     },
-    carPhotos: { title: t('photos.title'), photos: describePhotos(inspection.photos, locale) },
+    carPhotos: {
+      title: t('photos.title'),
+      photos: describePhotos(inspection.photos, null, locale),
+    },
     missingPhotoText: t('photos.missing'),
     signature: {
       inspector: inspectorField,

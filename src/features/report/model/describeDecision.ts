@@ -29,11 +29,13 @@ function describeCounts(inspection: Inspection, { t }: ReportLocale): string {
 export function describeDecision(inspection: Inspection, locale: ReportLocale): Report['decision'] {
   const { t } = locale;
   const verdict = inspection.transferVerdict ?? 'pending';
+  // `none` is the stored default, and says nothing before the transfer is decided.
+  const hasAction = verdict !== 'pending' || inspection.action !== 'none';
   return {
     title: t('decision.title'),
     verdict: { label: t(`decision.${verdict}`), tone: VERDICT_TONES[verdict] },
     fields: omitBlankFields([
-      { label: t('decision.action'), value: describeAction(inspection, locale) },
+      { label: t('decision.action'), value: hasAction ? describeAction(inspection, locale) : '' },
       { label: t('decision.faults'), value: describeCounts(inspection, locale) },
       { label: t('decision.summary'), value: inspection.summary.trim() },
     ]),

@@ -61,11 +61,19 @@ function listRemarks(finding: Finding, car: Car, { t, format }: ReportLocale): s
   return remarks;
 }
 
-export function describePhotos(photos: Photo[], { t, format }: ReportLocale): ReportPhoto[] {
+/** A label names its subject, because photos run over onto later pages. A null `faultCode` means the whole car. */
+export function describePhotos(
+  photos: Photo[],
+  faultCode: string | null,
+  { t, format }: ReportLocale,
+): ReportPhoto[] {
   return photos.map(({ id, thumbnailPath, takenAt, fix }, index) => ({
     id,
     thumbnailPath,
-    label: t('photos.label', { number: index + 1 }),
+    label: t(faultCode === null ? 'photos.carLabel' : 'photos.findingLabel', {
+      faultCode,
+      number: index + 1,
+    }),
     takenAt: format.formatDateTimeWithOffset(takenAt),
     coordinates: format.formatCoordinates(fix),
     warning: fix.isMocked ? t('location.mocked') : undefined,
@@ -98,6 +106,6 @@ export function describeFinding(finding: Finding, car: Car, locale: ReportLocale
       { label: t('findings.comment'), value: finding.text.trim() },
       { label: t('findings.voiceNotes'), value: durations.join(', ') },
     ]),
-    photos: describePhotos(finding.photos, locale),
+    photos: describePhotos(finding.photos, finding.faultCode, locale),
   };
 }

@@ -20,6 +20,7 @@ function renderPhoto(photo: ReportPhoto, { base64ById, missingText }: Thumbnails
     <figure>
       ${image}
       <figcaption class="detail">
+        <b>${photo.label}</b>
         <p>${photo.takenAt}</p>
         <p>${photo.coordinates}</p>
         ${renderWarning(photo.warning)}

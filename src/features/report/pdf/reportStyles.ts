@@ -17,6 +17,7 @@ export const REPORT_STYLES: Markup = {
 * { box-sizing: border-box; margin: 0; padding: 0; }
 html { -webkit-text-size-adjust: none; }
 body {
+  padding: 0 1pt;
   font: 9pt/1.35 -apple-system, Roboto, 'Helvetica Neue', Arial, sans-serif;
   color: ${colors.text};
   overflow-wrap: anywhere;

@@ -5,6 +5,7 @@ import { Text } from '@/shared/components/Text';
 import { createStyles } from '@/shared/theme/createStyles';
 
 import type { ReportField } from '../model/Report';
+import { WarningText } from './WarningText';
 
 /** Each value stands under its label, which suits values of several lines. */
 export function FieldList({ fields }: { fields: ReportField[] }): ReactElement[] {
@@ -20,11 +21,7 @@ export function FieldList({ fields }: { fields: ReportField[] }): ReactElement[]
           {detail}
         </Text>
       ) : null}
-      {warning ? (
-        <Text variant="caption" weight="semiBold" tone="amber">
-          {warning}
-        </Text>
-      ) : null}
+      <WarningText text={warning} />
     </View>
   ));
 }

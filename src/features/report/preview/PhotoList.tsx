@@ -8,6 +8,7 @@ import { Text } from '@/shared/components/Text';
 import { createStyles } from '@/shared/theme/createStyles';
 
 import type { ReportPhoto } from '../model/Report';
+import { WarningText } from './WarningText';
 
 interface PhotoListProps {
   photos: ReportPhoto[];
@@ -43,11 +44,7 @@ export function PhotoList({ photos, missingText }: PhotoListProps): ReactElement
           <Text variant="caption" tone="secondary">
             {coordinates}
           </Text>
-          {warning ? (
-            <Text variant="caption" weight="semiBold" tone="amber">
-              {warning}
-            </Text>
-          ) : null}
+          <WarningText text={warning} />
         </View>
       </View>
     );
@@ -57,8 +54,8 @@ export function PhotoList({ photos, missingText }: PhotoListProps): ReactElement
 const useStyles = createStyles(({ tones, spacing, radii }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   thumbnail: {
-    width: 76,
-    height: 76,
+    width: 64,
+    height: 64,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.control,
