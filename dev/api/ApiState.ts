@@ -82,6 +82,7 @@ export class ApiState {
     this.issuedTokenCount += 1;
     const session = {
       accessToken: `token-${this.issuedTokenCount}`,
+      issuedAt: new Date(this.getTime()).toISOString(),
       expiresAt: new Date(this.getTime() + TOKEN_LIFETIME_MS).toISOString(),
       user,
     };

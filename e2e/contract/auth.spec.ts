@@ -36,6 +36,7 @@ test('the SMS code returns a session for the employee', async ({ api, employees 
 
   expect(response.data).toEqual({
     accessToken: expect.any(String),
+    issuedAt: expect.any(String),
     expiresAt: expect.any(String),
     user: { id: expect.any(String), employeeId, displayName },
   });

@@ -13,6 +13,7 @@ export interface UserSession extends Session {
 
 const sessionSchema: z.ZodType<UserSession> = z.object({
   accessToken: z.string(),
+  issuedAt: z.string(),
   expiresAt: z.string(),
   phone: z.string(),
   user: z.object({ id: z.string(), employeeId: z.string(), displayName: z.string() }),

@@ -10,7 +10,7 @@ from wheeltap.auth.schemas import (
     SmsVerificationSchema,
 )
 from wheeltap.auth.tokens import get_current_claims, issue_token, token_auth
-from wheeltap.database import db
+from wheeltap.database import db, get_current_time
 from wheeltap.json_objects import JsonObject
 
 blueprint = APIBlueprint("auth", __name__, url_prefix="/auth")
@@ -19,7 +19,12 @@ blueprint = APIBlueprint("auth", __name__, url_prefix="/auth")
 def _create_session(employee: Employee, token_version: int) -> JsonObject:
     token, expires_at = issue_token(employee.key, token_version)
     user = {"id": employee.key, "employee_id": employee.key, "display_name": employee.display_name}
-    return {"access_token": token, "expires_at": expires_at, "user": user}
+    return {
+        "access_token": token,
+        "issued_at": get_current_time(),
+        "expires_at": expires_at,
+        "user": user,
+    }
 
 
 @blueprint.post("/sms/request")

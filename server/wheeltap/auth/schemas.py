@@ -25,6 +25,7 @@ class UserSchema(Schema):
 
 class SessionSchema(Schema):
     access_token = fields.String(required=True)
+    issued_at = Timestamp()
     expires_at = Timestamp()
     user = fields.Nested(UserSchema, required=True)
 

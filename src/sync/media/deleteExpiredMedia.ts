@@ -3,8 +3,6 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { listConclusionFiles } from '@/domain/sending';
 import type { CoreServices } from '@/services/createServices';
 
-import { getTokenIssueTime } from '../renewToken';
-
 const RETENTION_MS = 30 * millisecondsInDay;
 
 /**
@@ -19,9 +17,8 @@ export async function deleteExpiredMedia({
   const { inspections, uploads } = repositories;
   const currentSession = session.getState().session;
   if (!currentSession) return;
-  for (const id of await uploads.listInspectionsDeliveredBy(
-    getTokenIssueTime(currentSession) - RETENTION_MS,
-  )) {
+  const deliveredBy = Date.parse(currentSession.issuedAt) - RETENTION_MS;
+  for (const id of await uploads.listInspectionsDeliveredBy(deliveredBy)) {
     const inspection = await inspections.findInspection(id);
     if (!inspection) continue;
     for (const { path } of listConclusionFiles(inspection)) device.files.deleteFile(path);
