@@ -4,6 +4,7 @@ import type { Page } from '@playwright/test';
 
 const OUTPUT_DIRECTORY = 'screenshots';
 const MIN_TARGET_SIZE = 48;
+const STABLE_FRAME_COUNT = 15;
 const VIEWPORTS = [
   { width: 390, height: 844 },
   { width: 320, height: 568 },
@@ -37,6 +38,25 @@ async function applySettings(page: Page, appearance: 'light' | 'dark', language:
   );
 }
 
+/** Waits until no sheet or dialog has moved or faded for `STABLE_FRAME_COUNT` frames. */
+async function waitForAnimations(page: Page) {
+  await page.evaluate(async (stableFrameCount) => {
+    let previousSnapshot = '';
+    for (let frameCount = 0; frameCount < stableFrameCount; frameCount += 1) {
+      await new Promise(requestAnimationFrame);
+      const values = [];
+      for (const heading of document.querySelectorAll('[aria-modal] [role=heading]')) {
+        values.push(heading.getBoundingClientRect().top);
+        for (let element: Element | null = heading; element; element = element.parentElement)
+          values.push(getComputedStyle(element).opacity);
+      }
+      const snapshot = values.join();
+      if (snapshot !== previousSnapshot) frameCount = 0;
+      previousSnapshot = snapshot;
+    }
+  }, STABLE_FRAME_COUNT);
+}
+
 function findSmallTargets(page: Page) {
   return page
     .locator(
@@ -65,10 +85,10 @@ async function checkAccessibility(page: Page, name: string) {
       .withRules(AXE_RULES)
       .setLegacyMode()
       .analyze();
-    const faults = violations.flatMap(({ id, nodes }) =>
+    const messages = violations.flatMap(({ id, nodes }) =>
       nodes.map((node) => `${id}: ${node.failureSummary} ${node.html}`),
     );
-    expect.soft(faults, `${name}, ${appearance}: accessibility faults`).toEqual([]);
+    expect.soft(messages, `${name}, ${appearance}: accessibility violations`).toEqual([]);
   }
   expect
     .soft(await findSmallTargets(page), `${name}: touch targets under ${MIN_TARGET_SIZE} pt`)
@@ -78,8 +98,7 @@ async function checkAccessibility(page: Page, name: string) {
 async function saveScreenshots(page: Page, name: string) {
   for (const viewport of VIEWPORTS.toReversed()) {
     await page.setViewportSize(viewport);
-    // Sheets animate to their new height.
-    await page.waitForTimeout(500);
+    await waitForAnimations(page);
     for (const language of ['ru', 'en'] as const) {
       for (const appearance of ['dark', 'light'] as const) {
         await applySettings(page, appearance, language);
@@ -96,8 +115,9 @@ async function saveScreenshots(page: Page, name: string) {
  * also saves it in both themes, languages and sizes. It leaves the page light, in English.
  */
 export async function reviewState(page: Page, name: string) {
-  // Contrast is measured wrongly while a dialog or sheet fades in.
-  await page.waitForTimeout(400);
+  // A phone has no hover state.
+  await page.mouse.move(-1, -1);
+  await waitForAnimations(page);
   if (process.env.SAVE_SCREENSHOTS === '1') await saveScreenshots(page, name);
   await checkAccessibility(page, name);
 }
