@@ -8,11 +8,19 @@ interface ChipProps {
   label: string;
   isSelected: boolean;
   onPress: () => void;
+  /** Has a smaller label and shares the width of its row with its siblings. */
+  isCompact?: boolean;
   isDisabled?: boolean;
 }
 
 /** One choice of several. Its parent has the `radiogroup` role. */
-export function Chip({ label, isSelected, onPress, isDisabled }: ChipProps): ReactElement {
+export function Chip({
+  label,
+  isSelected,
+  isCompact,
+  onPress,
+  isDisabled,
+}: ChipProps): ReactElement {
   const styles = useStyles();
   return (
     <Touchable
@@ -22,9 +30,13 @@ export function Chip({ label, isSelected, onPress, isDisabled }: ChipProps): Rea
       hasHaptics
       isDisabled={isDisabled}
       onPress={onPress}
-      style={[styles.chip, isSelected && styles.selected]}
+      style={[styles.chip, isCompact && styles.compact, isSelected && styles.selected]}
     >
-      <Text variant="label" tone={isSelected ? 'onPrimary' : 'default'}>
+      <Text
+        variant={isCompact ? 'caption' : 'label'}
+        weight="semiBold"
+        tone={isSelected ? 'onPrimary' : 'default'}
+      >
         {label}
       </Text>
     </Touchable>
@@ -43,5 +55,6 @@ const useStyles = createStyles(({ colors, radii, sizes }) => ({
     borderColor: colors.divider,
     backgroundColor: colors.surface,
   },
+  compact: { flexGrow: 1, paddingHorizontal: 8 },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
 }));
