@@ -61,7 +61,6 @@ test('acceptance 3: with location denied, the gate blocks Home and the camera', 
   await expect(page.getByRole('button')).toHaveText([/Open settings/, /Try again/]);
 
   await page.evaluate(() => window.wheeltapDev.device.location.setAccess('granted'));
-  await getButton(page, 'Try again').click();
   await expect(getButton(page, 'New inspection')).toBeVisible();
 });
 

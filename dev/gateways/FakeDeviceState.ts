@@ -54,7 +54,8 @@ export function createFakeDeviceState(settings: FakeDeviceSettings = {}): FakeDe
     location: {
       access: 'granted',
       promptAnswer: 'granted',
-      canEnableServices: true,
+      canOpenServicesSwitch: true,
+      servicesSwitchAnswer: 'granted',
       position: TAIGA_DEPOT,
       cachedPosition: null,
       ...settings.location,

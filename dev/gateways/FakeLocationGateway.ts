@@ -8,8 +8,10 @@ export interface LocationState {
   access: LocationAccess;
   /** The access that results from the permission prompt. */
   promptAnswer: LocationAccess;
-  /** Whether `enableServices` succeeds, as on Android when the user accepts. */
-  canEnableServices: boolean;
+  /** True as on Android, false as on iOS. */
+  canOpenServicesSwitch: boolean;
+  /** The access with which the user returns from the switch. */
+  servicesSwitchAnswer: LocationAccess;
   /** Null means no signal. */
   position: FakePosition | null;
   /** The first reading of every watch, from the system's cache. */
@@ -48,10 +50,13 @@ export class FakeLocationGateway implements LocationGateway {
     return this.getAccess();
   }
 
-  enableServices(): Promise<boolean> {
-    const { access, canEnableServices } = this.state;
-    if (canEnableServices && access === 'servicesOff') this.state.access = 'granted';
-    return Promise.resolve(canEnableServices);
+  get canOpenServicesSwitch(): boolean {
+    return this.state.canOpenServicesSwitch;
+  }
+
+  openServicesSwitch(): Promise<void> {
+    this.state.access = this.state.servicesSwitchAnswer;
+    return Promise.resolve();
   }
 
   watchPosition(listener: (position: Position) => void): Unsubscribe {
@@ -75,10 +80,6 @@ export class FakeLocationGateway implements LocationGateway {
 
   setPromptAnswer(promptAnswer: LocationAccess): void {
     this.state.promptAnswer = promptAnswer;
-  }
-
-  setCanEnableServices(canEnableServices: boolean): void {
-    this.state.canEnableServices = canEnableServices;
   }
 
   /** Sets the position (omitted fields are Taiga depot's) and emits it. Null means no signal. */

@@ -113,3 +113,13 @@ test('the launch fix stays the first one', async () => {
 
   expect(tracker.store.getState().launchFix).toMatchObject(TAIGA_DEPOT);
 });
+
+test('no watch starts while the app is in the background', async () => {
+  const device = createFakeDevice();
+  await startTracker(device);
+
+  device.lifecycle.setVisibility('background');
+  await jest.advanceTimersByTimeAsync(60_000);
+
+  expect(device.location.watchCount).toBe(0);
+});

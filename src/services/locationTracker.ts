@@ -7,6 +7,9 @@ import type { Unsubscribe } from '@/device/types';
 import { FIX_TIMEOUT_MS, isAccurateEnough, isFreshEnough } from '@/domain/fix';
 import type { Fix } from '@/shared/api/types';
 
+/** Quick settings switch location services without an event and without pausing the app. */
+export const ACCESS_POLL_INTERVAL_MS = 3000;
+
 export class LocationUnavailableError extends Error {}
 
 export interface LocationState {
@@ -40,6 +43,7 @@ export function createLocationTracker({
     lastFix: null,
   }));
   let unsubscribeWatch: Unsubscribe | null = null;
+  let pollTimer: ReturnType<typeof setInterval> | undefined;
   let previousTimestamp: number | null = null;
   /** Monotonic time at which `lastFix` was measured; null once it can no longer be aged. */
   let measuredAt: number | null = null;
@@ -81,12 +85,22 @@ export function createLocationTracker({
     } else {
       stopWatch();
     }
-    store.setState({ access });
+    if (access !== store.getState().access) store.setState({ access });
     return access;
   }
 
   async function checkAccess(): Promise<LocationAccess> {
     return applyAccess(await location.getAccess());
+  }
+
+  function startTracking(): void {
+    void checkAccess();
+    pollTimer = setInterval(() => void checkAccess(), ACCESS_POLL_INTERVAL_MS);
+  }
+
+  function stopTracking(): void {
+    clearInterval(pollTimer);
+    stopWatch();
   }
 
   function getFreshFix(): Fix | null {
@@ -116,14 +130,15 @@ export function createLocationTracker({
     requestAccess: async () => applyAccess(await location.requestAccess()),
 
     start() {
-      void checkAccess();
+      startTracking();
       const unsubscribeLifecycle = lifecycle.subscribe((visibility) => {
-        if (visibility === 'foreground') void checkAccess();
-        else stopWatch();
+        // Also on return, because a check that was pending at the pause can have started a watch.
+        stopTracking();
+        if (visibility === 'foreground') startTracking();
       });
       return () => {
         unsubscribeLifecycle();
-        stopWatch();
+        stopTracking();
       };
     },
 

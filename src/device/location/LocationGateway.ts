@@ -16,8 +16,10 @@ export interface LocationGateway {
   /** Never shows a prompt. */
   getAccess(): Promise<LocationAccess>;
   requestAccess(): Promise<LocationAccess>;
-  /** Resolves to false where the platform has no prompt for this, or the user declines it. */
-  enableServices(): Promise<boolean>;
+  /** False on iOS, which lets an app neither turn location services on nor open their switch. */
+  readonly canOpenServicesSwitch: boolean;
+  /** Resolves when the user returns, whether or not the services are then on. */
+  openServicesSwitch(): Promise<void>;
   /** Throws when the watch cannot start, such as with location services off. */
   watchPosition(listener: (position: Position) => void): Unsubscribe;
 }

@@ -100,8 +100,8 @@ it('selects the system provider instead of Play services on Android', () => {
 it.each([
   ['android', true],
   ['ios', false],
-] as const)('resolves enableServices on %s to %s', async (platform, expected) => {
+] as const)('on %s, canOpenServicesSwitch is %s', (platform, expected) => {
   jest.replaceProperty(Platform, 'OS', platform);
 
-  expect(await createExpoLocationGateway().enableServices()).toBe(expected);
+  expect(createExpoLocationGateway().canOpenServicesSwitch).toBe(expected);
 });

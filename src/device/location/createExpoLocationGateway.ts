@@ -61,7 +61,10 @@ export function createExpoLocationGateway(): LocationGateway {
   return {
     getAccess: async () => determineAccess(await Location.getForegroundPermissions()),
     requestAccess: async () => determineAccess(await Location.requestForegroundPermissions()),
-    enableServices: async () => isAndroid && Location.enableLocationServices(),
+    canOpenServicesSwitch: isAndroid,
+    async openServicesSwitch() {
+      await Location.enableLocationServices();
+    },
     watchPosition,
   };
 }

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { FIX_TIMEOUT_MS } from '@/domain/fix';
+import { ACCESS_POLL_INTERVAL_MS } from '@/services/locationTracker';
 import type { FakeDeviceSettings } from '@dev/gateways/FakeDeviceState';
 import { createFakeDevice } from '@dev/testing/createFakeDevice';
 import {
@@ -67,7 +68,7 @@ test('"Try again" says when nothing has changed', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent(/Still not allowed/);
 });
 
-test('location services are turned on by the system prompt', async () => {
+test('location services are turned on at the system switch', async () => {
   await openApp({ access: 'servicesOff' });
 
   await pressButton('Turn on location');
@@ -75,18 +76,20 @@ test('location services are turned on by the system prompt', async () => {
   expect(await findHome()).toBeVisible();
 });
 
-test('without a system prompt for location services, the settings open', async () => {
-  const { device } = await openApp({ access: 'servicesOff', canEnableServices: false });
+test('returning with the services still off does not open the settings again', async () => {
+  const { device } = await openApp({ access: 'servicesOff', servicesSwitchAnswer: 'servicesOff' });
 
   await pressButton('Turn on location');
 
-  expect(device.lifecycle.openSettingsCount).toBe(1);
+  expect(getHeading('Location is turned off')).toBeVisible();
+  expect(device.lifecycle.openSettingsCount).toBe(0);
 });
 
-test('iOS gets directions to the location services switch', async () => {
-  await openApp({ access: 'servicesOff' });
+test('a phone that cannot open the location services switch gets directions to it', async () => {
+  await openApp({ access: 'servicesOff', canOpenServicesSwitch: false });
 
   expect(screen.getByText(/Privacy & Security → Location Services/)).toBeVisible();
+  expect(screen.getByRole('button')).toHaveTextContent('Open settings');
 });
 
 test('the search times out after 20 s, and Retry starts it again', async () => {
@@ -126,4 +129,23 @@ test('lost access blocks the open screen, which returns with the access', async 
   await pressButton('Turn on location');
 
   expect(screen.getByText(/Employee ID/)).toBeVisible();
+});
+
+test('services switched off in quick settings block the app without a pause', async () => {
+  const { device } = await openApp({});
+
+  device.location.setAccess('servicesOff');
+  await advanceTime(ACCESS_POLL_INTERVAL_MS);
+
+  expect(getHeading('Location is turned off')).toBeVisible();
+  expect(queryHome()).toBeNull();
+});
+
+test('services switched on in quick settings open the gate without a press', async () => {
+  const { device } = await openApp({ access: 'servicesOff' });
+
+  device.location.setAccess('granted');
+  await advanceTime(ACCESS_POLL_INTERVAL_MS);
+
+  expect(queryHome()).toBeVisible();
 });

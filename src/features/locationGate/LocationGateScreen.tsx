@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform } from 'react-native';
+import { BackHandler } from 'react-native';
 
 import { DraftsSafeNote } from '@/features/access/DraftsSafeNote';
 import { BottomBar } from '@/shared/components/BottomBar';
@@ -32,6 +32,7 @@ const layouts: Record<GateState, { icon: IconName; tone: Tone; actions: GateActi
     tone: 'amber',
     actions: ['enableServices', 'openSettings'],
   },
+  servicesOffManual: { icon: 'crosshairs-off', tone: 'amber', actions: ['openSettings'] },
   searching: { icon: 'crosshairs-gps', tone: 'green', actions: [] },
   timedOut: { icon: 'satellite-variant', tone: 'amber', actions: ['searchAgain'] },
 };
@@ -42,6 +43,7 @@ export function LocationGateScreen(): ReactElement {
   const { state } = gate;
   const { icon, tone, actions } = layouts[state];
   const title = t(`titles.${state}`);
+  const message = t(state === 'timedOut' ? 'common:locationUnavailable' : `messages.${state}`);
   const labels: Record<GateAction, string> = {
     allow: t('allow'),
     enableServices: t('enableServices'),
@@ -52,17 +54,10 @@ export function LocationGateScreen(): ReactElement {
   useAnnouncement(title);
   useHardwareBack(BackHandler.exitApp);
 
-  function getMessage(): string {
-    if (state === 'timedOut') return t('common:locationUnavailable');
-    // iOS lets an app neither turn the services on nor open their page, so it gets directions.
-    if (state === 'servicesOff' && Platform.OS === 'ios') return t('messages.servicesOffIos');
-    return t(`messages.${state}`);
-  }
-
   return (
     <Screen variant="plain">
       <ScrollContent>
-        <EmptyState icon={icon} tone={tone} title={title} message={getMessage()}>
+        <EmptyState icon={icon} tone={tone} title={title} message={message}>
           {state === 'searching' && <Spinner size="large" />}
           {tone === 'amber' && <DraftsSafeNote />}
         </EmptyState>

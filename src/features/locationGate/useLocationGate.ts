@@ -5,7 +5,9 @@ import type { LocationAccess } from '@/device/location/LocationGateway';
 import { FIX_TIMEOUT_MS } from '@/domain/fix';
 import { useServices } from '@/services/ServicesContext';
 
-export type GateState = Exclude<LocationAccess, 'granted'> | 'searching' | 'timedOut';
+/** `servicesOffManual` is for a platform where the user must find the switch by directions. */
+export type GateState =
+  Exclude<LocationAccess, 'granted'> | 'servicesOffManual' | 'searching' | 'timedOut';
 
 export type GateAction = 'allow' | 'enableServices' | 'openSettings' | 'recheck' | 'searchAgain';
 
@@ -43,13 +45,18 @@ export function useLocationGate(): LocationGate {
   }
 
   async function enableServices(): Promise<void> {
-    if (await device.location.enableServices()) await location.checkAccess();
-    else await device.lifecycle.openSettings();
+    await device.location.openServicesSwitch();
+    await location.checkAccess();
   }
 
-  const searchState = hasTimedOut ? 'timedOut' : 'searching';
+  function getState(): GateState {
+    if (access === 'granted') return hasTimedOut ? 'timedOut' : 'searching';
+    const needsDirections = access === 'servicesOff' && !device.location.canOpenServicesSwitch;
+    return needsDirections ? 'servicesOffManual' : access;
+  }
+
   return {
-    state: access === 'granted' ? searchState : access,
+    state: getState(),
     isUnchanged: unchangedAccess === access,
     actions: {
       allow: location.requestAccess,
