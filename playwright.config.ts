@@ -34,6 +34,7 @@ export default defineConfig<object, { implementation: ApiImplementation }>({
         baseURL: previewUrl,
         viewport: { width: 390, height: 844 },
         locale: 'en-US',
+        contextOptions: { reducedMotion: 'reduce' },
         actionTimeout: 30_000,
         navigationTimeout: 120_000,
         screenshot: 'only-on-failure',

@@ -3,7 +3,6 @@ import type { InitialState } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { Portal } from 'react-native-paper';
 
 import { CameraScreen } from '@/features/camera/CameraScreen';
 import { PhotoViewerScreen } from '@/features/camera/PhotoViewerScreen';
@@ -19,6 +18,7 @@ import { ProfileScreen } from '@/features/profile/ProfileScreen';
 import { ReportScreen } from '@/features/report/ReportScreen';
 import { useServices } from '@/services/ServicesContext';
 import { LoadingState } from '@/shared/components/LoadingState';
+import { SheetHost } from '@/shared/components/SheetHost';
 import { useCurrentUser } from '@/shared/hooks/useCurrentUser';
 import { useNavigationTheme } from '@/shared/theme/useNavigationTheme';
 
@@ -48,7 +48,7 @@ export function MainNavigator(): ReactNode {
   return (
     <NavigationContainer theme={theme} initialState={resumeState.data} onStateChange={storeState}>
       {/* Sheets render into this host, which the lock screen and the location gate cover. */}
-      <Portal.Host>
+      <SheetHost>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="Home" component={HomeScreen} />
           <Stack.Screen name="Profile" component={ProfileScreen} />
@@ -62,7 +62,7 @@ export function MainNavigator(): ReactNode {
           <Stack.Screen name="Decision" component={DecisionScreen} />
           <Stack.Screen name="Report" component={ReportScreen} />
         </Stack.Navigator>
-      </Portal.Host>
+      </SheetHost>
     </NavigationContainer>
   );
 }

@@ -1,5 +1,5 @@
 import type { InitialState } from '@react-navigation/native';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { Repositories } from '@/services/createRepositories';
 

@@ -46,6 +46,9 @@ interface DialogState extends DialogActions {
   queue: DialogRequest[];
   /** The number of `dismissAll` calls. An open sheet closes when it changes. */
   dismissalCount: number;
+  openSheetCount: number;
+  /** Counts a sheet as open until the returned function is called. */
+  registerSheet(): () => void;
 }
 
 export type DialogStore = StoreApi<DialogState>;
@@ -82,6 +85,11 @@ export function createDialogStore(): DialogStore {
     return {
       queue: [],
       dismissalCount: 0,
+      openSheetCount: 0,
+      registerSheet() {
+        set({ openSheetCount: get().openSheetCount + 1 });
+        return () => set({ openSheetCount: get().openSheetCount - 1 });
+      },
       async confirm(options) {
         const content: DialogContent = { kind: 'confirm', ...options };
         return findRequest(content) ? false : enqueueRequest(content).result;

@@ -1,7 +1,9 @@
 import { useEffect, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
+import { useServices } from '@/services/ServicesContext';
 import { DialogHost } from '@/shared/components/DialogHost';
 import { useDialog } from '@/shared/hooks/useDialog';
 
@@ -15,6 +17,7 @@ interface OverlayHostProps {
 
 export function OverlayHost({ isBlocked, overlay, children }: OverlayHostProps): ReactElement {
   const { dismissAll } = useDialog();
+  const hasDialog = useStore(useServices().dialog, (state) => state.queue.length > 0);
   const [isContentMounted, setIsContentMounted] = useState(false);
   if (!isBlocked && !isContentMounted) setIsContentMounted(true);
 
@@ -29,7 +32,7 @@ export function OverlayHost({ isBlocked, overlay, children }: OverlayHostProps):
       {/* Not collapsable, or a change of its style would recreate the native views inside. */}
       <View
         collapsable={false}
-        aria-hidden={isBlocked}
+        aria-hidden={isBlocked || hasDialog}
         style={[styles.content, isBlocked && styles.blockedContent]}
       >
         {isContentMounted && children}

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { IconName } from '@/shared/components/Icon';
 import { ListRow } from '@/shared/components/ListRow';
@@ -24,6 +24,7 @@ export function SettingRow<Value extends string>({
   value,
   onChange,
 }: SettingRowProps<Value>): ReactElement {
+  const { fontScale } = useWindowDimensions();
   const [isOpen, setIsOpen] = useState(false);
 
   function selectValue(newValue: Value): void {
@@ -39,7 +40,12 @@ export function SettingRow<Value extends string>({
         value={options.find((option) => option.value === value)?.label}
         onPress={() => setIsOpen(true)}
       />
-      <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={label} snapPoint={sheetHeight}>
+      <Sheet
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        title={label}
+        snapPoint={sheetHeight * fontScale}
+      >
         <SheetContent>
           <View role="radiogroup" aria-label={label} style={{ gap: 10 }}>
             {options.map((option) => (

@@ -2,6 +2,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, useWindowDimensions, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
@@ -9,6 +10,7 @@ import { useServices } from '@/services/ServicesContext';
 import type { DialogRequest } from '@/store/dialogStore';
 
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useExitTransition } from '../hooks/useExitTransition';
 import { createStyles } from '../theme/createStyles';
 import { Button } from './Button';
 import { IconDisc } from './IconDisc';
@@ -20,25 +22,42 @@ const MARGIN = 20;
 
 /** Shows the first dialog of the queue in `services.dialog`. Mount it once. */
 export function DialogHost(): ReactElement | null {
-  const request = useStore(useServices().dialog, (state) => state.queue[0]);
-  if (!request) return null;
-  // The portal is mounted with each dialog, which puts it above any open sheet.
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const request = useStore(useServices().dialog, (state) => state.queue[0] ?? null);
+  const { renderedValue: renderedRequest, isExiting } = useExitTransition(request);
+  const isMotionReduced = useReducedMotion();
+  const width = Math.min(MAX_WIDTH, useWindowDimensions().width - 2 * MARGIN);
+
+  // Paper's modal fades when `visible` changes, and appears at once when it is mounted visible.
+  if (isMotionReduced && !request) return null;
   return (
-    <Portal key={request.id}>
-      <Dialog request={request} />
+    <Portal>
+      <Modal
+        visible={request !== null}
+        onDismiss={() => request?.close(false)}
+        overlayAccessibilityLabel={t('controls.dismissDialog')}
+        contentContainerStyle={[styles.frame, { width }]}
+      >
+        {renderedRequest && (
+          <Dialog key={renderedRequest.id} request={renderedRequest} isExiting={isExiting} />
+        )}
+      </Modal>
     </Portal>
   );
 }
 
-function Dialog({ request }: { request: DialogRequest }): ReactElement {
-  const { t } = useTranslation();
+interface DialogProps {
+  request: DialogRequest;
+  isExiting: boolean;
+}
+
+function Dialog({ request, isExiting }: DialogProps): ReactElement {
   const styles = useStyles();
   const { haptics } = useServices().device;
   const { kind, title, message, tone = 'amber', icon = toneIcons[tone] } = request.content;
-  const windowSize = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const width = Math.min(MAX_WIDTH, windowSize.width - 2 * MARGIN);
-  const maxHeight = windowSize.height - insets.top - insets.bottom - 2 * MARGIN;
+  const maxHeight = useWindowDimensions().height - insets.top - insets.bottom - 2 * MARGIN;
   const isError = kind === 'alert' && tone === 'red';
 
   useAnnouncement(title);
@@ -48,29 +67,28 @@ function Dialog({ request }: { request: DialogRequest }): ReactElement {
   }, [isError, haptics]);
 
   return (
-    <Modal
-      visible
-      onDismiss={() => request.close(false)}
-      overlayAccessibilityLabel={t('controls.dismissDialog')}
-      contentContainerStyle={[styles.frame, { width }]}
+    <View
+      role="alertdialog"
+      aria-modal
+      aria-hidden={isExiting}
+      aria-label={title}
+      style={{ maxHeight }}
     >
-      <View role="alertdialog" aria-modal aria-label={title} style={{ maxHeight }}>
-        <ScrollView contentContainerStyle={styles.content} alwaysBounceVertical={false}>
-          <View style={styles.texts}>
-            <IconDisc icon={icon} tone={tone} size={60} />
-            <Text role="heading" variant="title" align="center">
-              {title}
+      <ScrollView contentContainerStyle={styles.content} alwaysBounceVertical={false}>
+        <View style={styles.texts}>
+          <IconDisc icon={icon} tone={tone} size={60} />
+          <Text role="heading" variant="title" align="center">
+            {title}
+          </Text>
+          {message ? (
+            <Text tone="secondary" align="center">
+              {message}
             </Text>
-            {message ? (
-              <Text tone="secondary" align="center">
-                {message}
-              </Text>
-            ) : null}
-          </View>
-          <DialogButtons request={request} />
-        </ScrollView>
-      </View>
-    </Modal>
+          ) : null}
+        </View>
+        <DialogButtons request={request} />
+      </ScrollView>
+    </View>
   );
 }
 

@@ -2,16 +2,22 @@ import { renderComponent } from '@dev/testing/renderComponent';
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { useState } from 'react';
 import { BackHandler } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
+import { EXIT_DURATION_MS } from '../hooks/useExitTransition';
 import { Sheet } from './Sheet';
+import { SheetHost } from './SheetHost';
 import { Text } from './Text';
 
 function OpenSheet() {
   const [isOpen, setIsOpen] = useState(true);
   return (
-    <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title="Station">
-      <Text>Taiga depot</Text>
-    </Sheet>
+    <SheetHost>
+      <Text>Overview</Text>
+      <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title="Station">
+        <Text>Taiga depot</Text>
+      </Sheet>
+    </SheetHost>
   );
 }
 
@@ -21,7 +27,11 @@ async function renderOpenSheet() {
   return app;
 }
 
-afterEach(() => jest.restoreAllMocks());
+afterEach(() => {
+  jest.restoreAllMocks();
+  jest.mocked(useReducedMotion).mockReturnValue(true);
+  jest.useRealTimers();
+});
 
 test('the close button closes the sheet', async () => {
   await renderOpenSheet();
@@ -47,4 +57,26 @@ test('dismissAll closes the sheet', async () => {
   await act(() => services.dialog.getState().dismissAll());
 
   expect(screen.queryByText('Taiga depot')).toBeNull();
+});
+
+test('a screen reader reaches the screen under a sheet only after the sheet closes', async () => {
+  await renderOpenSheet();
+  expect(screen.queryByText('Overview')).toBeNull();
+
+  await userEvent.press(screen.getByRole('button', { name: 'Close' }));
+
+  expect(screen.getByText('Overview')).toBeVisible();
+});
+
+test('a closing sheet stays mounted, hidden from screen readers, until its exit ends', async () => {
+  jest.useFakeTimers();
+  jest.mocked(useReducedMotion).mockReturnValue(false);
+  const { services } = await renderOpenSheet();
+
+  await act(() => services.dialog.getState().dismissAll());
+  expect(screen.queryByText('Taiga depot')).toBeNull();
+  expect(screen.getByText('Taiga depot', { includeHiddenElements: true })).toBeOnTheScreen();
+
+  await act(() => jest.advanceTimersByTime(EXIT_DURATION_MS));
+  expect(screen.queryByText('Taiga depot', { includeHiddenElements: true })).toBeNull();
 });

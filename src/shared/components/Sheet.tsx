@@ -2,7 +2,14 @@ import BottomSheet, {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useEffectEvent, useMemo, type ReactElement, type ReactNode } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -11,6 +18,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useServices } from '@/services/ServicesContext';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { EXIT_DURATION_MS, useExitTransition } from '../hooks/useExitTransition';
 import { useHardwareBack } from '../hooks/useHardwareBack';
 import { createStyles } from '../theme/createStyles';
 import { IconButton } from './IconButton';
@@ -28,25 +37,30 @@ interface SheetProps {
 }
 
 /** Not a native modal, which would draw above the lock screen. */
-export function Sheet({ isOpen, ...panelProps }: SheetProps): ReactElement | null {
+export function Sheet(props: SheetProps): ReactElement | null {
+  const { renderedValue, isExiting, interruptionCount } = useExitTransition(
+    props.isOpen ? props : null,
+  );
   useEffect(() => {
-    if (isOpen) Keyboard.dismiss();
-  }, [isOpen]);
+    if (props.isOpen) Keyboard.dismiss();
+  }, [props.isOpen]);
 
-  if (!isOpen) return null;
+  if (!renderedValue) return null;
   return (
-    <Portal>
-      <SheetPanel {...panelProps} />
+    <Portal key={interruptionCount}>
+      {!isExiting && <OpenSheetEffects {...renderedValue} />}
+      <SheetPanel {...renderedValue} isOpen={!isExiting} />
     </Portal>
   );
 }
 
 function SheetPanel({
+  isOpen,
   onClose,
   title,
   snapPoint = '90%',
   children,
-}: Omit<SheetProps, 'isOpen'>): ReactElement {
+}: SheetProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -55,21 +69,30 @@ function SheetPanel({
     () => [typeof snapPoint === 'number' ? snapPoint + insets.bottom : snapPoint],
     [snapPoint, insets.bottom],
   );
-  useCloseRequests(onClose);
+  const bottomSheet = useRef<BottomSheet>(null);
+
+  useEffect(() => {
+    if (!isOpen) bottomSheet.current?.close({ duration: EXIT_DURATION_MS });
+  }, [isOpen]);
+
   return (
     <View
       role="dialog"
-      aria-modal
+      aria-modal={isOpen}
+      aria-hidden={!isOpen}
       aria-label={title}
       onAccessibilityEscape={onClose}
+      pointerEvents={isOpen ? 'auto' : 'none'}
       style={StyleSheet.absoluteFill}
     >
       <BottomSheet
+        ref={bottomSheet}
         snapPoints={snapPoints}
         topInset={insets.top}
         enableDynamicSizing={false}
         enablePanDownToClose
-        onClose={onClose}
+        // A call at the end of the exit could close the next sheet of the same screen.
+        onClose={isOpen ? onClose : undefined}
         // By default the sheet is one adjustable element, which hides its content from VoiceOver.
         accessible={false}
         accessibilityRole={null}
@@ -93,11 +116,14 @@ function SheetPanel({
   );
 }
 
-function useCloseRequests(onClose: () => void): void {
+/** A component, so that these effects end when the exit animation starts. */
+function OpenSheetEffects({ title, onClose }: SheetProps): null {
   const { dialog } = useServices();
   const requestClose = useEffectEvent(onClose);
 
+  useAnnouncement(title);
   useHardwareBack(onClose);
+  useEffect(() => dialog.getState().registerSheet(), [dialog]);
   useEffect(
     () =>
       dialog.subscribe((state, previousState) => {
@@ -105,6 +131,7 @@ function useCloseRequests(onClose: () => void): void {
       }),
     [dialog],
   );
+  return null;
 }
 
 function SheetBackdrop(props: BottomSheetBackdropProps): ReactElement {
