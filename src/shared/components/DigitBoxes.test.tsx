@@ -1,5 +1,5 @@
 import { renderComponent } from '@dev/testing/renderComponent';
-import { screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { DigitBoxes } from './DigitBoxes';
 
@@ -10,6 +10,17 @@ test('pasted text is reduced to as many digits as there are boxes', async () => 
   );
 
   await userEvent.paste(screen.getByLabelText('Code'), 'Code: 481 207, valid for 5 minutes');
+
+  expect(onChangeText).toHaveBeenLastCalledWith('481207');
+});
+
+test('a complete code that autofill appends replaces the typed digits', async () => {
+  const onChangeText = jest.fn();
+  await renderComponent(
+    <DigitBoxes label="Code" value="48" length={6} onChangeText={onChangeText} />,
+  );
+
+  await fireEvent.changeText(screen.getByLabelText('Code'), '48481207');
 
   expect(onChangeText).toHaveBeenLastCalledWith('481207');
 });

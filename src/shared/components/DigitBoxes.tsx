@@ -21,6 +21,15 @@ interface DigitBoxesProps {
   inputProps?: BareTextInputProps;
 }
 
+/** Autofill and paste append to `previousDigits`, which a complete code replaces instead. */
+function extractDigits(text: string, previousDigits: string, length: number): string {
+  const digits = text.replace(/\D/g, '');
+  const appendedDigits = digits.startsWith(previousDigits)
+    ? digits.slice(previousDigits.length)
+    : '';
+  return (appendedDigits.length >= length ? appendedDigits : digits).slice(0, length);
+}
+
 export function DigitBoxes({
   label,
   value,
@@ -68,7 +77,7 @@ export function DigitBoxes({
         caretHidden
         {...inputProps}
         value={value}
-        onChangeText={(text) => onChangeText(text.replace(/\D/g, '').slice(0, length))}
+        onChangeText={(text) => onChangeText(extractDigits(text, value, length))}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         style={[StyleSheet.absoluteFill, styles.input]}
