@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 
 import { findNearest } from '@/domain/geography';
+import faultCodes from '@dev/data/fault-codes.json';
 import { getPositionNorthOfDepot, TAIGA_DEPOT } from '@dev/gateways/positions';
 import { openRepositories } from '@dev/testing/openRepositories';
 
@@ -54,4 +55,13 @@ test('a failed replacement keeps the earlier catalog', async () => {
   await expect(catalogs.replaceStations([{ ...depot, name: null }])).rejects.toThrow();
 
   expect(await catalogs.listStations()).toEqual([depot]);
+});
+
+test('a fault code is read back with its measurement templates', async () => {
+  const thinFlange = faultCodes.find(({ code }) => code === '102');
+  const { catalogs } = await openRepositories();
+
+  await catalogs.replaceFaultCodes([thinFlange]);
+
+  expect(await catalogs.listFaultCodes()).toEqual([thinFlange]);
 });

@@ -5,6 +5,7 @@ import { calculateLatitudeSpan, findNearest, STATION_RADIUS_METERS } from '@/dom
 import type { Coordinates } from '@/domain/geography';
 import type { FaultCode, Station } from '@/shared/api/types';
 
+import { selectJsonRows } from './columnValues';
 import type { Database } from './createDatabase';
 import { catalogVersions, faultCodes, stations } from './schema';
 
@@ -27,9 +28,6 @@ export interface CatalogRepository {
   getTotals(): Promise<CatalogTotals>;
 }
 
-// Keeps a statement under SQLite's limit of 32,766 parameters.
-const INSERT_BATCH_SIZE = 1000;
-
 export function createCatalogRepository({
   orm,
   runExclusive,
@@ -41,12 +39,11 @@ export function createCatalogRepository({
     items: Table['$inferInsert'][],
     etag: string | null,
   ): Promise<void> {
-    const version = { etag, sizeBytes: new TextEncoder().encode(JSON.stringify(items)).length };
+    const itemsJson = JSON.stringify(items);
+    const version = { etag, sizeBytes: new TextEncoder().encode(itemsJson).length };
     return runTransaction(async () => {
       await orm.delete(table);
-      for (let start = 0; start < items.length; start += INSERT_BATCH_SIZE) {
-        await orm.insert(table).values(items.slice(start, start + INSERT_BATCH_SIZE));
-      }
+      await orm.insert(table).select(selectJsonRows(table, itemsJson));
       await orm
         .insert(catalogVersions)
         .values({ name, ...version })

@@ -18,3 +18,12 @@ export function createUpsertValues(table: SQLiteTable): Record<string, SQL> {
       .map(([key, column]) => [key, sql`excluded.${sql.identifier(column.name)}`]),
   );
 }
+
+/**
+ * A SELECT of the rows in the JSON array `rowsJson`, in the column order of `table`. SQLite unpacks
+ * them, which spares the JavaScript thread one bound parameter per value.
+ */
+export function selectJsonRows(table: SQLiteTable, rowsJson: string): SQL {
+  const values = Object.keys(getTableColumns(table)).map((key) => sql`value ->> ${key}`);
+  return sql`select ${sql.join(values, sql`, `)} from json_each(${rowsJson})`;
+}

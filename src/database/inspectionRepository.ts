@@ -1,4 +1,4 @@
-import { and, desc, eq, inArray, ne, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, sql } from 'drizzle-orm';
 
 import type { Clock } from '@/device/clock/Clock';
 import type { Inspection } from '@/domain/inspection';
@@ -29,6 +29,9 @@ export interface InspectionRepository {
   deleteInspection(id: string): Promise<void>;
 }
 
+// A list of statuses uses the status index, and an inequality would read every row.
+const IS_UNSENT = inArray(inspections.status, ['draft', 'ready', 'queued', 'failed']);
+
 export function createInspectionRepository(
   database: Database,
   clock: Clock,
@@ -52,11 +55,7 @@ export function createInspectionRepository(
           .select({ content: inspections.content })
           .from(inspections)
           .where(
-            and(
-              eq(inspections.userId, userId),
-              inArray(inspections.status, ['draft', 'ready', 'queued', 'failed']),
-              eq(inspections.carNumber, carNumber),
-            ),
+            and(eq(inspections.userId, userId), IS_UNSENT, eq(inspections.carNumber, carNumber)),
           )
           .orderBy(desc(inspections.updatedAt))
           .get(),
@@ -66,10 +65,7 @@ export function createInspectionRepository(
 
     async listUnsentInspections() {
       const unsent = await runExclusive(() =>
-        orm
-          .select({ content: inspections.content })
-          .from(inspections)
-          .where(ne(inspections.status, 'sent')),
+        orm.select({ content: inspections.content }).from(inspections).where(IS_UNSENT),
       );
       return unsent.map(({ content }) => content);
     },

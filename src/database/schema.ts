@@ -35,7 +35,7 @@ export const inspections = sqliteTable(
     content: text('content', { mode: 'json' }).$type<Inspection>().notNull(),
   },
   (table) => [
-    index('inspections_by_status').on(table.userId, table.status, table.updatedAt),
+    index('inspections_by_status').on(table.status, table.userId, table.updatedAt),
     index('inspections_failed_first').on(table.userId, IS_FAILED, table.updatedAt),
   ],
 );

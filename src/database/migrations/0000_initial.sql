@@ -34,7 +34,7 @@ CREATE TABLE `inspections` (
 	`content` text NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `inspections_by_status` ON `inspections` (`user_id`,`status`,`updated_at`);--> statement-breakpoint
+CREATE INDEX `inspections_by_status` ON `inspections` (`status`,`user_id`,`updated_at`);--> statement-breakpoint
 CREATE INDEX `inspections_failed_first` ON `inspections` (`user_id`,status = 'failed',`updated_at`);--> statement-breakpoint
 CREATE TABLE `key_values` (
 	`key` text PRIMARY KEY NOT NULL,
