@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withXcodeProject } from 'expo/config-plugins';
 
 import englishLocale from './locales/en.json';
 import packageJson from './package.json';
@@ -80,4 +81,12 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+// With a source map, Hermes leaves debug information out of the bytecode. Android does so by default.
+export default withXcodeProject(config, (project) => {
+  project.modResults.addBuildProperty(
+    'SOURCEMAP_FILE',
+    '"$(SRCROOT)/main.jsbundle.map"',
+    'Release',
+  );
+  return project;
+});

@@ -38,13 +38,19 @@ const FRAMEWORKS = {
   regex: '^(react|expo|drizzle-orm|zustand|i18next|@react-|@expo/|@tanstack/)',
   message: 'src/domain holds pure rules, with no React and no I/O.',
 };
+const ZOD_4 = {
+  regex: '^zod(?!/v3$)',
+  message: 'Import zod/v3. Metro bundles every other entry point whole, with all locales.',
+};
 
 /** Later entries replace the patterns of earlier ones for the files that both match. */
 function restrictPackages(files, patterns) {
   return {
     files,
     ignores: TEST_FILES,
-    rules: { '@typescript-eslint/no-restricted-imports': ['error', { patterns }] },
+    rules: {
+      '@typescript-eslint/no-restricted-imports': ['error', { patterns: [ZOD_4, ...patterns] }],
+    },
   };
 }
 

@@ -1,5 +1,5 @@
 import { eq } from 'drizzle-orm';
-import type { z } from 'zod';
+import type { z } from 'zod/v3';
 
 import type { Database } from './createDatabase';
 import { keyValues } from './schema';

@@ -132,6 +132,12 @@ describe('Info.plist', () => {
   });
 });
 
+it('writes a source map in an iOS release build', () => {
+  expect(readProjectFile('ios/Wheeltap.xcodeproj/project.pbxproj')).toContain(
+    'SOURCEMAP_FILE = "$(SRCROOT)/main.jsbundle.map";',
+  );
+});
+
 it.each(['http://api.example.com', ''])(
   'refuses a release bundle with the API address "%s"',
   (apiUrl) => {

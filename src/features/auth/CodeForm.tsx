@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { formatPhoneNumber } from '@/domain/phoneNumber';
 import { useServices } from '@/services/ServicesContext';

@@ -5,7 +5,7 @@ import exampleNumbers from 'libphonenumber-js/mobile/examples';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { formatPhoneInput, formatPhoneNumber, parsePhoneNumber } from '@/domain/phoneNumber';
 import { useServices } from '@/services/ServicesContext';

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch } from 'react-hook-form';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { CAR_NUMBER_LENGTH, extractCarNumber, validateCarNumber } from '@/domain/carNumber';
 import type { CarNumberError } from '@/domain/carNumber';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { validateFinding } from '@/domain/finding';
 import type { Finding, FindingError, Photo } from '@/domain/finding';
@@ -39,7 +39,7 @@ function getErrorPath(error: FindingError, templates: MeasurementTemplate[]): (s
 }
 
 /** The message of each issue is a `FindingError` code. */
-export function createFindingSchema(finding: Finding): typeof valuesSchema {
+export function createFindingSchema(finding: Finding): z.ZodEffects<typeof valuesSchema> {
   return valuesSchema.superRefine((values, context) => {
     const fields = getFindingFields(finding.templates, values);
     for (const error of validateFinding({ ...finding, ...fields, photos: values.photos })) {

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { isValidPin, PIN_MAX_LENGTH, PIN_MIN_LENGTH } from '@/domain/pin';
 import { useServices } from '@/services/ServicesContext';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { Unsubscribe } from '@/device/types';
 import type { CoreServices } from '@/services/createServices';
@@ -7,7 +7,7 @@ import type { LiveUpdate } from '@/shared/api/types';
 import { disposeWithScope } from '../UserScope';
 import type { UserScope } from '../UserScope';
 
-const liveUpdateSchema: z.ZodType<LiveUpdate> = z.object({
+const liveUpdateSchema: z.ZodType<LiveUpdate, z.ZodTypeDef, unknown> = z.object({
   kind: z.enum(['delivery', 'car', 'catalog']),
   id: z.string().nullable().default(null),
 });
