@@ -8,7 +8,7 @@ import { isEditable } from '@/domain/status';
 import type { CoreServices } from '../createServices';
 import type { FinishedCapture } from './pendingCapture';
 
-const FULL_SIZE_PIXELS = 2048;
+const FULL_SIZE_PIXELS = 1920;
 const THUMBNAIL_PIXELS = 400;
 const JPEG_QUALITY = 0.7;
 
