@@ -9,7 +9,8 @@ import { buildInspection } from './sampleData';
 import { restartSignedInApp, startSignedInApp } from './testServices';
 import type { SignedInApp } from './testServices';
 
-// react-native-zoom-toolkit passes dependency arrays, which Reanimated ignores on a phone with a warning.
+// `ResumableZoom` passes dependency arrays to derived values that are safe to recompute. Reanimated
+// ignores the arrays on Android and iOS, and warns about them in development builds.
 configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 
 export interface EditorApp extends SignedInApp {
@@ -52,10 +53,6 @@ export async function readFinding({ services, inspectionId }: EditorApp): Promis
   return inspection!.findings.at(-1)!;
 }
 
-export async function pressButton(name: string | RegExp): Promise<void> {
-  await fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 export async function answerDialog(title: string, buttonName: string): Promise<void> {
   await screen.findByText(title);
   const dialog = screen.getByLabelText(title);
@@ -74,8 +71,4 @@ export async function typeText(label: string, text: string): Promise<void> {
 export function installFakeTimers(): void {
   beforeEach(() => jest.useFakeTimers());
   afterEach(() => jest.useRealTimers());
-}
-
-export async function advanceTime(durationMs: number): Promise<void> {
-  await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }

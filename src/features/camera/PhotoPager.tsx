@@ -1,64 +1,43 @@
-import { Image } from 'expo-image';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { fitContainer, Gallery } from 'react-native-zoom-toolkit';
-import type { GalleryRefType } from 'react-native-zoom-toolkit';
 
 import type { Photo } from '@/domain/finding';
-import { useServices } from '@/services/ServicesContext';
 import { IconButton } from '@/shared/components/IconButton';
 import { createStyles } from '@/shared/theme/createStyles';
 
-const MAX_ZOOM = 4;
-const PAGE_GAP = 16;
-
-interface Size {
-  width: number;
-  height: number;
-}
+import { ZoomablePhoto } from './ZoomablePhoto';
+import type { Size } from './ZoomablePhoto';
 
 interface PhotoPagerProps {
   photos: Photo[];
-  /** Changes only through `onIndexChange`. */
   index: number;
   onIndexChange: (index: number) => void;
 }
 
-/** Pages on a swipe or a button, and zooms on a pinch or a double tap. */
+/** Pages on a swipe or a button. Only the photo at `index` is mounted, so memory holds one bitmap. */
 export function PhotoPager({ photos, index, onIndexChange }: PhotoPagerProps): ReactElement {
   const { t } = useTranslation('camera');
   const styles = useStyles();
-  const gallery = useRef<GalleryRefType>(null);
-  const [pageSize, setPageSize] = useState<Size>({ width: 0, height: 0 });
+  const [size, setSize] = useState<Size>({ width: 0, height: 0 });
+  const photo = photos[index];
 
-  function showPage(nextIndex: number): void {
-    gallery.current?.setIndex(nextIndex);
-    onIndexChange(nextIndex);
+  function stepIndex(step: number): void {
+    if (photos[index + step]) onIndexChange(index + step);
   }
 
   return (
-    <View style={styles.pager} onLayout={({ nativeEvent }) => setPageSize(nativeEvent.layout)}>
-      <Gallery
-        ref={gallery}
-        data={photos}
-        initialIndex={index}
-        onIndexChange={onIndexChange}
-        keyExtractor={({ id }) => id}
-        renderItem={(photo) => <PhotoPage photo={photo} pageSize={pageSize} />}
-        // Keeps at most three full-size bitmaps in memory.
-        windowSize={3}
-        maxScale={MAX_ZOOM}
-        gap={PAGE_GAP}
-        tapOnEdgeToItem={false}
-      />
+    <View style={styles.pager} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
+      {photo && (
+        <ZoomablePhoto key={photo.id} photo={photo} containerSize={size} onSwipe={stepIndex} />
+      )}
       {index > 0 && (
         <IconButton
           icon="chevron-left"
           variant="neutral"
           label={t('viewer.previous')}
-          onPress={() => showPage(index - 1)}
+          onPress={() => stepIndex(-1)}
           style={styles.previousButton}
         />
       )}
@@ -67,7 +46,7 @@ export function PhotoPager({ photos, index, onIndexChange }: PhotoPagerProps): R
           icon="chevron-right"
           variant="neutral"
           label={t('viewer.next')}
-          onPress={() => showPage(index + 1)}
+          onPress={() => stepIndex(1)}
           style={styles.nextButton}
         />
       )}
@@ -75,27 +54,8 @@ export function PhotoPager({ photos, index, onIndexChange }: PhotoPagerProps): R
   );
 }
 
-function PhotoPage({ photo, pageSize }: { photo: Photo; pageSize: Size }): ReactElement {
-  const { files } = useServices().device;
-  const [aspectRatio, setAspectRatio] = useState(4 / 3);
-  const path = files.getSizeBytes(photo.path) === null ? photo.thumbnailPath : photo.path;
-  return (
-    <Image
-      testID="photo-page"
-      source={{ uri: files.getUri(path) }}
-      accessibilityLabel=""
-      contentFit="contain"
-      cachePolicy="none"
-      // A bitmap downscaled to the view would blur when zoomed.
-      allowDownscaling={false}
-      onLoad={({ source }) => setAspectRatio(source.width / source.height)}
-      style={fitContainer(aspectRatio, pageSize)}
-    />
-  );
-}
-
 const useStyles = createStyles(({ spacing }) => ({
-  pager: { flex: 1 },
+  pager: { flex: 1, overflow: 'hidden' },
   previousButton: { position: 'absolute', left: spacing.lg, bottom: spacing.lg },
   nextButton: { position: 'absolute', right: spacing.lg, bottom: spacing.lg },
 }));

@@ -1,12 +1,14 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { getAnimatedStyle } from 'react-native-reanimated';
 
 import {
   answerDialog,
   installFakeTimers,
   openEditor,
-  pressButton,
   readFinding,
 } from '@dev/testing/findingEditor';
+import { advanceTime, pressButton } from '@dev/testing/interactions';
 import { buildInspection, completeInspection, SAMPLE_FIX } from '@dev/testing/sampleData';
 
 installFakeTimers();
@@ -60,4 +62,17 @@ test('a sent photo whose full-size file is gone shows its thumbnail and cannot b
     { uri: device.files.getUri(thumbnailPath) },
   ]);
   expect(screen.queryByRole('button', { name: 'Delete photo' })).toBeNull();
+});
+
+test('a zoomed photo keeps its scale after the gesture ends', async () => {
+  await openEditor(completeInspection(buildInspection()));
+  await pressButton('Photo 1 of 1');
+  await screen.findByTestId('photo-page');
+  await advanceTime(100);
+
+  await act(() => fireGestureHandler(getByGestureTestId('doubleTap')));
+  // Short steps let React render during the animation, as it does on a phone.
+  for (let stepCount = 0; stepCount < 10; stepCount++) await advanceTime(50);
+
+  expect(getAnimatedStyle(screen.getByTestId('root')).transform).toContainEqual({ scale: 4 });
 });

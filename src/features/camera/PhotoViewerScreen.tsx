@@ -61,12 +61,7 @@ export function PhotoViewerScreen({ navigation, route }: ScreenProps<'PhotoViewe
       />
       {photo && (
         <>
-          <PhotoPager
-            key={photos.length}
-            photos={photos}
-            index={index}
-            onIndexChange={setPageIndex}
-          />
+          <PhotoPager photos={photos} index={index} onIndexChange={setPageIndex} />
           <BottomBar>
             {files.getSizeBytes(photo.path) === null && (
               <Banner tone="blue" title={t('viewer.thumbnailOnly')} />
