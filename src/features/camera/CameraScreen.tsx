@@ -43,7 +43,7 @@ export function CameraScreen({
       <GradientHeader title={t('title')} onBack={navigation.goBack} />
       <ScrollContent>
         <LowStorageBanner />
-        <CaptureStatus state={state} photos={photos} />
+        <CaptureStatus state={state} target={target} photos={photos} />
       </ScrollContent>
       <BottomBar>
         <CaptureActions

@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import type { Photo } from '@/domain/finding';
+import { isSameTarget } from '@/domain/photoTarget';
+import type { PhotoTarget } from '@/domain/photoTarget';
 import type { CaptureFailure, CaptureState } from '@/services/photoCapture/captureStore';
 import { useServices } from '@/services/ServicesContext';
 import { EmptyState } from '@/shared/components/EmptyState';
@@ -28,14 +30,14 @@ const PROGRESS_ICONS = {
   saving: 'content-save',
 } satisfies Record<string, IconName>;
 
-/** The body of the camera screen in each phase of a capture. */
-export function CaptureStatus({
-  state,
-  photos,
-}: {
+interface CaptureStatusProps {
   state: CaptureState;
+  target: PhotoTarget;
   photos: Photo[];
-}): ReactElement {
+}
+
+/** The body of the camera screen in each phase of a capture. */
+export function CaptureStatus({ state, target, photos }: CaptureStatusProps): ReactElement {
   const { t } = useTranslation(['camera', 'common']);
 
   switch (state.phase) {
@@ -64,7 +66,9 @@ export function CaptureStatus({
         <ErrorState
           icon="content-save-alert"
           title={t('unsaved.title')}
-          message={t('unsaved.message')}
+          message={t(
+            isSameTarget(state.capture, target) ? 'unsaved.message' : 'unsaved.otherTarget',
+          )}
         />
       );
     default:

@@ -1,18 +1,20 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { CAMERA_RESULT_TIMEOUT_MS } from '@/services/photoCapture/createPhotoCapture';
+import {
+  CAMERA_RESULT_TIMEOUT_MS,
+  LATE_RESULT_TIMEOUT_MS,
+} from '@/services/photoCapture/createPhotoCapture';
 import type { CaptureOutcome } from '@dev/gateways/FakeCameraGateway';
 import { TAIGA_DEPOT } from '@dev/gateways/positions';
 import {
-  advanceTime,
   answerDialog,
   installFakeTimers,
   openEditor,
-  pressButton,
   readFinding,
   restartAtEditor,
 } from '@dev/testing/findingEditor';
 import type { EditorApp } from '@dev/testing/findingEditor';
+import { advanceTime, pressButton } from '@dev/testing/interactions';
 import { renderMainScreens } from '@dev/testing/renderMainScreens';
 import { restartSignedInApp } from '@dev/testing/testServices';
 
@@ -107,6 +109,63 @@ describe('a photo that arrives after the return to the foreground', () => {
   });
 });
 
+describe('a pending result that arrives after the retake request', () => {
+  function deliverPendingResult({ device }: EditorApp) {
+    device.camera.setNextOutcome('activityDestroyed');
+    void device.camera.capturePhoto();
+  }
+
+  async function waitForRetakeRequest() {
+    const { app, finishCapture } = await openCamera('processKilled');
+    await act(finishCapture);
+    await returnToForeground(app);
+    await advanceTime(CAMERA_RESULT_TIMEOUT_MS);
+    await screen.findByText(RETAKE_REQUEST);
+    return app;
+  }
+
+  test('is stored in the same process', async () => {
+    deliverPendingResult(await waitForRetakeRequest());
+    await advanceTime(CAMERA_RESULT_TIMEOUT_MS);
+
+    expect(screen.getByText('Photo 1 of 10 saved')).toBeOnTheScreen();
+  });
+
+  test('is stored after a restart, and ends the request', async () => {
+    const { app } = await openCamera('processKilled');
+    const restarted = await restartAtEditor(app);
+    await screen.findByText(RETAKE_REQUEST);
+    deliverPendingResult(restarted);
+    await advanceTime(CAMERA_RESULT_TIMEOUT_MS);
+
+    expect(screen.getByText('1 of 10')).toBeOnTheScreen();
+    expect(screen.queryByText(RETAKE_REQUEST)).toBeNull();
+  });
+
+  test('keeps its own fix when the retake finds it', async () => {
+    const app = await waitForRetakeRequest();
+    await advanceTime(LATE_RESULT_TIMEOUT_MS);
+    deliverPendingResult(app);
+    await act(() => app.device.location.setPosition({ lat: 55 }));
+    await pressButton('Take again');
+    await screen.findByText('Photo 1 of 10 saved');
+
+    expect((await readFinding(app)).photos).toMatchObject([{ fix: TAIGA_DEPOT }]);
+  });
+
+  test('is never stored under a later capture when its own capture is unknown', async () => {
+    const app = await openEditor();
+    deliverPendingResult(app);
+    app.device.camera.setNextOutcome('processKilled');
+    await pressButton('Add photo');
+    await screen.findByText('Opening the camera…');
+    await returnToForeground(app);
+    await advanceTime(CAMERA_RESULT_TIMEOUT_MS);
+
+    expect((await readFinding(app)).photos).toEqual([]);
+  });
+});
+
 describe('a photo that cannot be stored', () => {
   async function failToStorePhoto(failingStep: 'file' | 'record' = 'record') {
     const { app, finishCapture } = await openCamera('photo');
@@ -143,6 +202,19 @@ describe('a photo that cannot be stored', () => {
     await pressButton('Save again');
 
     expect(await screen.findByText('1 of 10')).toBeOnTheScreen();
+  });
+
+  test('is reported when the camera opens for another target', async () => {
+    const app = await openEditor();
+    const { photoCapture, session } = app.services;
+    app.device.images.setFailing(true);
+    const carTarget = { inspectionId: app.inspectionId, findingId: null };
+    await act(() => photoCapture.takePhoto(session.getState().session!.user.id, carTarget));
+    await pressButton('OK');
+    await pressButton('Add photo');
+
+    expect(await screen.findByText(/^An earlier photo, of another fault/)).toBeOnTheScreen();
+    expect(app.device.camera.captureCount).toBe(1);
   });
 
   test('is saved at the next start', async () => {

@@ -14,12 +14,12 @@ export type CaptureFailure =
   | 'interrupted';
 
 export type CaptureState =
-  | { phase: 'idle' | 'locating' | 'capturing' | 'saving' }
+  | { phase: 'idle' | 'locating' | 'capturing' }
   /** The user closed the system camera without a photo. */
   | { phase: 'cancelled' }
   | { phase: 'failed'; failure: CaptureFailure; target: PhotoTarget }
-  /** The camera's file exists, and storing it failed. */
-  | { phase: 'unsaved'; capture: FinishedCapture };
+  /** The camera's file exists and has no record. In `unsaved`, storing it has failed. */
+  | { phase: 'saving' | 'unsaved'; capture: FinishedCapture };
 
 export function createCaptureStore(): StoreApi<CaptureState> {
   return createStore<CaptureState>(() => ({ phase: 'idle' }));

@@ -11,8 +11,11 @@ import { deletePendingCapture, findPendingCapture, storePendingCapture } from '.
 import type { FinishedCapture, PendingCapture } from './pendingCapture';
 import { storePhoto } from './storePhoto';
 
-/** How long after a return to the foreground the camera's result can still arrive. */
+/** How long after a return to the foreground a missing result leads to a retake request. */
 export const CAMERA_RESULT_TIMEOUT_MS = 3000;
+/** How long after a retake request the gateway is still polled for the result. */
+export const LATE_RESULT_TIMEOUT_MS = 60_000;
+const RESULT_POLL_INTERVAL_MS = 1000;
 
 export interface PhotoCapture {
   store: StoreApi<CaptureState>;
@@ -34,6 +37,7 @@ export function createPhotoCapture(services: CoreServices): PhotoCapture {
   const store = createCaptureStore();
   /** The capture whose camera has not returned a result. */
   let openCapture: PendingCapture | null = null;
+  let hasRequestedRetake = false;
 
   function setState(state: CaptureState): CaptureState {
     store.setState(state, true);
@@ -50,14 +54,14 @@ export function createPhotoCapture(services: CoreServices): PhotoCapture {
     setState(nextState);
   }
 
-  function requestRetake(capture: PendingCapture): Promise<void> {
-    return endCapture(capture, { phase: 'failed', failure: 'interrupted', target: capture });
+  function failCapture(capture: PendingCapture, failure: CaptureFailure): Promise<void> {
+    return endCapture(capture, { phase: 'failed', failure, target: capture });
   }
 
   async function saveCapture(capture: FinishedCapture): Promise<void> {
     // The system can empty the cache while a photo waits to be saved.
-    if (!files.hasTemporaryFile(capture.temporaryUri)) return requestRetake(capture);
-    setState({ phase: 'saving' });
+    if (!files.hasTemporaryFile(capture.temporaryUri)) return failCapture(capture, 'interrupted');
+    setState({ phase: 'saving', capture });
     try {
       await storePendingCapture(keyValues, capture);
       await storePhoto(services, capture);
@@ -69,22 +73,55 @@ export function createPhotoCapture(services: CoreServices): PhotoCapture {
     }
   }
 
-  function saveOrRequestRetake(capture: PendingCapture, uri: string | null): Promise<void> {
+  function setOpenCapture(capture: PendingCapture): void {
+    openCapture = capture;
+    hasRequestedRetake = false;
+  }
+
+  function takePendingUri(): Promise<string | null> {
+    return camera.takePendingCapture().catch(() => null);
+  }
+
+  /** Stores the result that the gateway holds for `openCapture` after a destroyed activity. */
+  async function collectPendingResult(): Promise<void> {
+    const capture = openCapture;
+    const temporaryUri = capture && (await takePendingUri());
+    if (!capture || !temporaryUri) return;
     openCapture = null;
-    return uri ? saveCapture({ ...capture, temporaryUri: uri }) : requestRetake(capture);
+    await saveCapture({ ...capture, temporaryUri });
+  }
+
+  async function pollPendingResult(capture: PendingCapture, timeoutMs: number): Promise<void> {
+    for (let elapsedMs = 0; elapsedMs < timeoutMs; elapsedMs += RESULT_POLL_INTERVAL_MS) {
+      if (openCapture !== capture) return;
+      await new Promise<void>((resolve) => setTimeout(resolve, RESULT_POLL_INTERVAL_MS));
+      if (openCapture === capture) await collectPendingResult();
+    }
+  }
+
+  /** The capture stays open, so that a result that arrives after the request is still stored. */
+  async function requestRetake(capture: PendingCapture): Promise<void> {
+    if (openCapture !== capture || hasRequestedRetake) return;
+    hasRequestedRetake = true;
+    fail('interrupted', capture);
+    await deletePendingCapture(keyValues, capture);
+    void pollPendingResult(capture, LATE_RESULT_TIMEOUT_MS);
+  }
+
+  /** Empties the gateway, so that an earlier capture's result is never stored under the next one. */
+  async function closePreviousCapture(): Promise<void> {
+    await collectPendingResult();
+    openCapture = null;
+    await takePendingUri();
   }
 
   async function openCamera(capture: PendingCapture): Promise<void> {
-    openCapture = capture;
+    setOpenCapture(capture);
     let temporaryUri: string | null;
     try {
       temporaryUri = await camera.capturePhoto();
     } catch {
-      return await endCapture(capture, {
-        phase: 'failed',
-        failure: 'cameraFailed',
-        target: capture,
-      });
+      return await failCapture(capture, 'cameraFailed');
     } finally {
       if (openCapture === capture) openCapture = null;
     }
@@ -95,6 +132,8 @@ export function createPhotoCapture(services: CoreServices): PhotoCapture {
   async function takePhoto(userId: string, target: PhotoTarget): Promise<void> {
     if (!['idle', 'cancelled', 'failed'].includes(store.getState().phase)) return;
     const locatingState = setState({ phase: 'locating' });
+    await closePreviousCapture();
+    if (store.getState() !== locatingState) return;
     const permission = await camera.requestPermission().catch(() => 'denied');
     const fix =
       permission === 'granted' ? await services.location.requestFix().catch(() => null) : null;
@@ -120,14 +159,10 @@ export function createPhotoCapture(services: CoreServices): PhotoCapture {
   async function checkOpenCamera(): Promise<void> {
     const capture = openCapture;
     if (!capture) return;
-    let uri = await camera.takePendingCapture();
-    if (!uri) {
-      // Android reports the foreground before it delivers the camera's result.
-      await new Promise<void>((resolve) => setTimeout(resolve, CAMERA_RESULT_TIMEOUT_MS));
-      if (openCapture !== capture) return;
-      uri = await camera.takePendingCapture();
-    }
-    if (openCapture === capture) await saveOrRequestRetake(capture, uri);
+    await collectPendingResult();
+    // Android reports the foreground before it delivers the camera's result.
+    await pollPendingResult(capture, CAMERA_RESULT_TIMEOUT_MS);
+    await requestRetake(capture);
   }
 
   return {
@@ -150,7 +185,8 @@ export function createPhotoCapture(services: CoreServices): PhotoCapture {
     },
 
     async recoverCapture(userId) {
-      if (openCapture) return checkOpenCamera();
+      await collectPendingResult();
+      if (openCapture?.userId === userId) return checkOpenCamera();
       const state = store.getState();
       if (state.phase === 'saving') return;
       if (state.phase === 'unsaved' && state.capture.userId === userId) return;
@@ -158,8 +194,11 @@ export function createPhotoCapture(services: CoreServices): PhotoCapture {
       setState({ phase: 'idle' });
       const capture = await findPendingCapture(keyValues, userId);
       if (!capture) return;
-      const uri = capture.temporaryUri ?? (await camera.takePendingCapture());
-      await saveOrRequestRetake(capture, uri);
+      const { temporaryUri } = capture;
+      if (temporaryUri) return saveCapture({ ...capture, temporaryUri });
+      setOpenCapture(capture);
+      await collectPendingResult();
+      await requestRetake(capture);
     },
   };
 }
