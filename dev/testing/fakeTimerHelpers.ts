@@ -4,14 +4,10 @@ import type { Inspection } from '@/domain/inspection';
 
 import type { FakeDeviceSettings } from '../gateways/FakeDeviceState';
 import { createFakeDevice } from './createFakeDevice';
+import { advanceTime } from './interactions';
 import { readInspection, SEND_DETAILS, storeReadyInspection } from './sendHelpers';
 import { startSignedInApp } from './testServices';
 import type { SignedInApp, TestApp } from './testServices';
-
-/** Advances Jest's fake timers, and lets the work that they start run until it waits again. */
-export async function advanceTime(durationMs = 0): Promise<void> {
-  await jest.advanceTimersByTimeAsync(durationMs);
-}
 
 /** Sends a stored ready inspection, and returns its state after the first attempt. */
 export async function sendStoredInspection(app: TestApp, id: string): Promise<Inspection> {

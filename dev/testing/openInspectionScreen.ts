@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { Inspection } from '@/domain/inspection';
 
@@ -25,18 +25,10 @@ export async function openInspectionScreen(
       { name, params },
     ],
   });
-  await screen.findByRole('heading', { name: new RegExp(`^${name} ·`) });
+  await screen.findByRole('heading', { name: new RegExp(`^${name}( ·|$)`) });
   await waitForMountTimers();
   return {
     ...app,
     getStoredInspection: () => app.services.repositories.inspections.findInspection(inspection.id),
   };
-}
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
-export async function pressRadio(name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole('radio', { name }));
 }

@@ -7,6 +7,7 @@ import { storeSeenVersion } from '@/features/releaseNotes/releaseNotesStorage';
 import { loadServices } from '@/services/startServices';
 
 import { restartFakeDevice } from './createFakeDevice';
+import { advanceTime, pressButton } from './interactions';
 import { createTestApp, SAMPLE_PHONE } from './testServices';
 import type { TestApp } from './testServices';
 
@@ -14,14 +15,21 @@ import type { TestApp } from './testServices';
 
 export const SAMPLE_PIN = '1234';
 
-/** Lets `durationMs` pass, and renders everything that results. */
-export async function advanceTime(durationMs = 50): Promise<void> {
-  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+/** Long enough for the zero-delay timers of React Query and the navigator to run in turn. */
+const SETTLE_DURATION_MS = 50;
+
+export function settleApp(): Promise<void> {
+  return advanceTime(SETTLE_DURATION_MS);
+}
+
+export async function pressButtonAndSettle(name: string | RegExp): Promise<void> {
+  await pressButton(name);
+  await settleApp();
 }
 
 export async function renderApp(app = createTestApp()): Promise<TestApp> {
   await render(<App services={app.services} />);
-  await advanceTime();
+  await settleApp();
   return app;
 }
 
@@ -50,22 +58,17 @@ export async function relaunchApp({ api, device }: TestApp): Promise<TestApp> {
   return renderApp(createTestApp(restartedDevice, api));
 }
 
-export async function pressButton(name: string | RegExp): Promise<void> {
-  await fireEvent.press(await screen.findByRole('button', { name }));
-  await advanceTime();
-}
-
 export async function typePin(pin: string): Promise<void> {
   for (const digit of pin) {
     await fireEvent.press(await screen.findByLabelText(digit));
-    await advanceTime();
+    await settleApp();
   }
 }
 
 /** One of the two steps of setting a PIN. */
 export async function submitNewPin(pin: string): Promise<void> {
   await typePin(pin);
-  await pressButton('Continue');
+  await pressButtonAndSettle('Continue');
 }
 
 export async function setNewPin(pin: string): Promise<void> {
@@ -75,12 +78,12 @@ export async function setNewPin(pin: string): Promise<void> {
 
 export async function submitPhone(text = SAMPLE_PHONE): Promise<void> {
   await fireEvent.changeText(await screen.findByLabelText('Phone number'), text);
-  await pressButton('Get code');
+  await pressButtonAndSettle('Get code');
 }
 
 export async function typeCode(text: string): Promise<void> {
   await fireEvent.changeText(await screen.findByLabelText('Code from SMS'), text);
-  await advanceTime();
+  await settleApp();
 }
 
 export async function signInByPhone({ api }: TestApp, phone = SAMPLE_PHONE): Promise<void> {
@@ -98,7 +101,7 @@ export async function leaveApp(
   onBackground?.();
   jest.setSystemTime(Date.now() + durationMs);
   await act(() => device.lifecycle.setVisibility('foreground'));
-  await advanceTime();
+  await settleApp();
 }
 
 /** Call it before rendering. The result presses Back, which Android offers to the newest handler first. */
@@ -111,7 +114,7 @@ export function mockHardwareBack(): () => Promise<void> {
   });
   return async () => {
     await act(() => void [...handlers].reverse().some((handler) => handler()));
-    await advanceTime();
+    await settleApp();
   };
 }
 

@@ -1,10 +1,7 @@
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 
-import {
-  advanceTime,
-  sendNewInspection,
-  startAppOnFakeTimers,
-} from '@dev/testing/fakeTimerHelpers';
+import { sendNewInspection, startAppOnFakeTimers } from '@dev/testing/fakeTimerHelpers';
+import { advanceTime } from '@dev/testing/interactions';
 import { isRoute, listRequests } from '@dev/testing/sendHelpers';
 import { restartSignedInApp } from '@dev/testing/testServices';
 

@@ -3,13 +3,13 @@ import { BackHandler, Keyboard } from 'react-native';
 
 import { LOCK_TIMEOUT_MS } from '@/domain/autoLock';
 import {
-  advanceTime,
   leaveApp,
   mockHardwareBack,
-  pressButton,
+  pressButtonAndSettle,
   queryHome,
   renderUnlockedApp,
   SAMPLE_PIN,
+  settleApp,
   typePin,
 } from '@dev/testing/renderApp';
 import { buildInspection } from '@dev/testing/sampleData';
@@ -57,8 +57,8 @@ test('text that only the screen holds survives the lock', async () => {
 test('an open finding editor returns after the PIN, with its reading', async () => {
   const app = await renderUnlockedApp();
   await act(() => storeInspection(app, buildInspection()));
-  await pressButton(/5373\s6211/);
-  await pressButton(/Thin flange/);
+  await pressButtonAndSettle(/5373\s6211/);
+  await pressButtonAndSettle(/Thin flange/);
   await fireEvent.changeText(await screen.findByLabelText(/^Flange thickness/), '24,');
 
   await leaveApp(app, LOCK_TIMEOUT_MS);
@@ -82,8 +82,8 @@ test.each([
   { kind: 'dialog', button: 'Sign out', text: 'Sign out?' },
 ])('the lock closes an open $kind', async ({ button, text }) => {
   const app = await renderUnlockedApp();
-  await pressButton('Profile');
-  await pressButton(button);
+  await pressButtonAndSettle('Profile');
+  await pressButtonAndSettle(button);
   expect(screen.getByText(text)).toBeOnTheScreen();
 
   await leaveApp(app, LOCK_TIMEOUT_MS);
@@ -97,7 +97,7 @@ test('a dialog requested while locked waits for the PIN', async () => {
   await leaveApp(app, LOCK_TIMEOUT_MS);
 
   await act(() => void app.services.dialog.getState().alert({ title: 'Car 5373 6211' }));
-  await advanceTime();
+  await settleApp();
   expect(screen.queryByText('Car 5373 6211')).toBeNull();
   await typePin(SAMPLE_PIN);
 
@@ -108,7 +108,7 @@ test('Android Back on the lock screen leaves the app, not the screen beneath', a
   const pressBack = mockHardwareBack();
   const exitApp = jest.spyOn(BackHandler, 'exitApp');
   const app = await renderUnlockedApp();
-  await pressButton('Profile');
+  await pressButtonAndSettle('Profile');
   await leaveApp(app, LOCK_TIMEOUT_MS);
 
   await pressBack();

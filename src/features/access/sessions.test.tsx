@@ -3,16 +3,17 @@ import { millisecondsInDay } from 'date-fns/constants';
 
 import { storeResumeRecord } from '@/navigation/resumeRecord';
 import { createFakeDevice } from '@dev/testing/createFakeDevice';
+import { advanceTime } from '@dev/testing/interactions';
 import {
-  advanceTime,
   createReturningApp,
   findHome,
-  pressButton,
+  pressButtonAndSettle,
   relaunchApp,
   renderApp,
   renderUnlockedApp,
   SAMPLE_PIN,
   setNewPin,
+  settleApp,
   signInByPhone,
   typePin,
 } from '@dev/testing/renderApp';
@@ -52,14 +53,14 @@ async function openAppWithQueue() {
       });
     }
   });
-  await advanceTime();
+  await settleApp();
   return { app, inspections };
 }
 
 async function signOut() {
-  await pressButton('Profile');
-  await pressButton('Sign out');
-  await pressButton('Sign out anyway');
+  await pressButtonAndSettle('Profile');
+  await pressButtonAndSettle('Sign out');
+  await pressButtonAndSettle('Sign out anyway');
 }
 
 async function expectQueueSent({ api }: TestApp) {
@@ -71,11 +72,11 @@ async function expectQueueSent({ api }: TestApp) {
 
 test('sign-out warns with the queued count, and can be declined', async () => {
   await openAppWithQueue();
-  await pressButton('Profile');
+  await pressButtonAndSettle('Profile');
 
-  await pressButton('Sign out');
+  await pressButtonAndSettle('Sign out');
   expect(screen.getByText('2 inspections are still queued')).toBeOnTheScreen();
-  await pressButton('Stay signed in');
+  await pressButtonAndSettle('Stay signed in');
 
   expect(screen.getByText(/Employee ID/)).toBeVisible();
 });
@@ -150,7 +151,7 @@ test('the first user’s queue is sent when they return after another user', asy
   await signOut();
   await setConnected(app, true);
   await signInByPhone(app, OTHER_PHONE);
-  await pressButton('Sign in with another number');
+  await pressButtonAndSettle('Sign in with another number');
 
   await signInByPhone(app);
 
@@ -159,7 +160,7 @@ test('the first user’s queue is sent when they return after another user', asy
 
 test('another user who signs in by "Forgot PIN" gets their own Home', async () => {
   const app = await relaunchApp((await openAppWithQueue()).app);
-  await pressButton(/Forgot PIN/);
+  await pressButtonAndSettle(/Forgot PIN/);
   await setConnected(app, true);
 
   await signInByPhone(app, OTHER_PHONE);

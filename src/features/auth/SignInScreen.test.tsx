@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { advanceTime } from '@dev/testing/interactions';
 import {
-  advanceTime,
   mockHardwareBack,
-  pressButton,
+  pressButtonAndSettle,
   relaunchApp,
   renderApp,
   signInByPhone,
@@ -24,7 +24,7 @@ test('a number in national form is formatted, and gets the code', async () => {
 
   await fireEvent.changeText(screen.getByLabelText('Phone number'), '89005550123');
   expect(screen.getByDisplayValue('8 (900) 555-01-23')).toBeVisible();
-  await pressButton('Get code');
+  await pressButtonAndSettle('Get code');
 
   expect(api.sentSms).toMatchObject([{ phone: SAMPLE_PHONE }]);
   expect(screen.getByText('Sent to +7 900 555 01 23')).toBeVisible();
@@ -53,7 +53,7 @@ test('an incomplete code is refused', async () => {
   await submitPhone();
   await typeCode('123');
 
-  await pressButton('Sign in');
+  await pressButtonAndSettle('Sign in');
 
   expectAlert(/Enter all 6 digits/);
 });
@@ -148,7 +148,7 @@ test('a new code can be requested after the countdown, and clears the field', as
   expect(screen.getByRole('button', { name: 'Send a new code in 0:42' })).toBeDisabled();
 
   await advanceTime(43_000);
-  await pressButton('Send a new code');
+  await pressButtonAndSettle('Send a new code');
 
   expect(api.sentSms).toHaveLength(2);
   expect(screen.getByLabelText('Code from SMS')).toHaveDisplayValue('');
@@ -158,8 +158,8 @@ test('the same number after "Change" returns to the pending code', async () => {
   const { api } = await renderApp();
   await submitPhone();
 
-  await pressButton('Change number');
-  await pressButton('Get code');
+  await pressButtonAndSettle('Change number');
+  await pressButtonAndSettle('Get code');
 
   expect(screen.getByLabelText('Code from SMS')).toBeOnTheScreen();
   expect(api.sentSms).toHaveLength(1);
@@ -171,7 +171,7 @@ test('a code that was sent before a restart still signs in', async () => {
   await relaunchApp(app);
 
   await submitPhone();
-  await pressButton('I have a code');
+  await pressButtonAndSettle('I have a code');
   await typeCode(app.api.sentSms[0]!.code);
 
   expect(screen.getByRole('heading', { name: 'Create a PIN' })).toBeVisible();

@@ -7,6 +7,7 @@ import { InMemoryApi } from '@dev/api/InMemoryApi';
 import type { FakeDeviceSettings } from '@dev/gateways/FakeDeviceState';
 import { getPositionNorthOfDepot } from '@dev/gateways/positions';
 import { createFakeDevice } from '@dev/testing/createFakeDevice';
+import { pressButton } from '@dev/testing/interactions';
 import { waitForMountTimers } from '@dev/testing/openOverview';
 import { renderMainScreens } from '@dev/testing/renderMainScreens';
 import { buildInspection, ONE_FAULT_CAR_NUMBER } from '@dev/testing/sampleData';
@@ -15,10 +16,6 @@ import type { SignedInApp } from '@dev/testing/testServices';
 
 const FAR_CAR_NUMBER = '24548885';
 const NEARBY_ROW_NAME = /^\d{4} \d{4}/;
-
-async function pressButton(name: string | RegExp) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function typeDigits(digits: string) {
   for (const digit of digits) await fireEvent.press(screen.getByLabelText(digit));

@@ -1,7 +1,8 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { queryKeys } from '@/shared/api/queryKeys';
-import { openInspectionScreen, pressButton } from '@dev/testing/openInspectionScreen';
+import { pressButton } from '@dev/testing/interactions';
+import { openInspectionScreen } from '@dev/testing/openInspectionScreen';
 import { buildConfirmedInspection, markAsSent } from '@dev/testing/sampleInspections';
 
 test.each([

@@ -3,14 +3,13 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { parseReadings } from '@/domain/finding';
 import * as textModule from '@/shared/components/Text';
 import {
-  advanceTime,
   chooseVerdict,
   installFakeTimers,
   openEditor,
-  pressButton,
   readFinding,
   typeText,
 } from '@dev/testing/findingEditor';
+import { advanceTime, pressButton } from '@dev/testing/interactions';
 import { addEarlierInspection, addEvidence } from '@dev/testing/sampleEvidence';
 import { buildInspection, completeInspection, getSampleCar } from '@dev/testing/sampleData';
 

@@ -5,11 +5,11 @@ import {
   chooseVerdict,
   installFakeTimers,
   openEditor,
-  pressButton,
   readFinding,
   restartAtEditor,
   typeText,
 } from '@dev/testing/findingEditor';
+import { pressButton } from '@dev/testing/interactions';
 import { renderMainScreens } from '@dev/testing/renderMainScreens';
 import { buildInspection, completeInspection } from '@dev/testing/sampleData';
 import { addEvidence } from '@dev/testing/sampleEvidence';

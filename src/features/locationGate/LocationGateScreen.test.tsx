@@ -4,11 +4,11 @@ import { FIX_TIMEOUT_MS } from '@/domain/fix';
 import { ACCESS_POLL_INTERVAL_MS } from '@/services/locationTracker';
 import type { FakeDeviceSettings } from '@dev/gateways/FakeDeviceState';
 import { createFakeDevice } from '@dev/testing/createFakeDevice';
+import { advanceTime } from '@dev/testing/interactions';
 import {
-  advanceTime,
   findHome,
   leaveApp,
-  pressButton,
+  pressButtonAndSettle,
   queryHome,
   renderUnlockedApp,
 } from '@dev/testing/renderApp';
@@ -28,7 +28,7 @@ test('permission is requested only after the explanation', async () => {
   const { device } = await openApp({ access: 'undetermined' });
   expect(device.location.promptCount).toBe(0);
 
-  await pressButton('Allow location access');
+  await pressButtonAndSettle('Allow location access');
 
   expect(await findHome()).toBeVisible();
 });
@@ -36,7 +36,7 @@ test('permission is requested only after the explanation', async () => {
 test('a declined prompt leads to the settings', async () => {
   await openApp({ access: 'undetermined', promptAnswer: 'denied' });
 
-  await pressButton('Allow location access');
+  await pressButtonAndSettle('Allow location access');
 
   expect(screen.getByRole('button', { name: 'Open settings' })).toBeVisible();
 });
@@ -52,7 +52,7 @@ test.each([
     expect(getHeading(title)).toBeVisible();
     expect(queryHome()).toBeNull();
 
-    await pressButton('Open settings');
+    await pressButtonAndSettle('Open settings');
     await leaveApp(app, 10_000, () => app.device.location.setAccess('granted'));
 
     expect(app.device.lifecycle.openSettingsCount).toBe(1);
@@ -63,7 +63,7 @@ test.each([
 test('"Try again" says when nothing has changed', async () => {
   await openApp({ access: 'denied' });
 
-  await pressButton('Try again');
+  await pressButtonAndSettle('Try again');
 
   expect(screen.getByRole('alert')).toHaveTextContent(/Still not allowed/);
 });
@@ -71,7 +71,7 @@ test('"Try again" says when nothing has changed', async () => {
 test('location services are turned on at the system switch', async () => {
   await openApp({ access: 'servicesOff' });
 
-  await pressButton('Turn on location');
+  await pressButtonAndSettle('Turn on location');
 
   expect(await findHome()).toBeVisible();
 });
@@ -79,7 +79,7 @@ test('location services are turned on at the system switch', async () => {
 test('returning with the services still off does not open the settings again', async () => {
   const { device } = await openApp({ access: 'servicesOff', servicesSwitchAnswer: 'servicesOff' });
 
-  await pressButton('Turn on location');
+  await pressButtonAndSettle('Turn on location');
 
   expect(getHeading('Location is turned off')).toBeVisible();
   expect(device.lifecycle.openSettingsCount).toBe(0);
@@ -98,7 +98,7 @@ test('the search times out after 20 s, and Retry starts it again', async () => {
 
   await advanceTime(FIX_TIMEOUT_MS);
   expect(screen.getByText('Location unavailable, move to open sky and retry')).toBeVisible();
-  await pressButton('Retry');
+  await pressButtonAndSettle('Retry');
 
   expect(getHeading('Finding your location')).toBeVisible();
 });
@@ -122,11 +122,11 @@ test('a lost signal after the first fix does not block', async () => {
 
 test('lost access blocks the open screen, which returns with the access', async () => {
   const app = await openApp({});
-  await pressButton('Profile');
+  await pressButtonAndSettle('Profile');
 
   await leaveApp(app, 10_000, () => app.device.location.setAccess('servicesOff'));
   expect(screen.queryByText(/Employee ID/)).toBeNull();
-  await pressButton('Turn on location');
+  await pressButtonAndSettle('Turn on location');
 
   expect(screen.getByText(/Employee ID/)).toBeVisible();
 });

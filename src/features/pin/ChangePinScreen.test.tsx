@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import {
   findHome,
-  pressButton,
+  pressButtonAndSettle,
   relaunchApp,
   renderUnlockedApp,
   SAMPLE_PIN,
@@ -15,8 +15,8 @@ jest.useFakeTimers();
 
 async function openChangePin() {
   const app = await renderUnlockedApp();
-  await pressButton('Profile');
-  await pressButton(/Change PIN/);
+  await pressButtonAndSettle('Profile');
+  await pressButtonAndSettle(/Change PIN/);
   return app;
 }
 
@@ -38,7 +38,7 @@ test('leaving halfway keeps the old PIN', async () => {
   const app = await openChangePin();
   await typePin(SAMPLE_PIN);
   await submitNewPin('4321');
-  await pressButton('Back');
+  await pressButtonAndSettle('Back');
   await relaunchApp(app);
 
   await typePin(SAMPLE_PIN);

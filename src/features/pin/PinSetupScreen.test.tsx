@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import {
   findHome,
-  pressButton,
+  pressButtonAndSettle,
   relaunchApp,
   renderApp,
   setNewPin,
@@ -61,7 +61,7 @@ test('"Start over" discards the first entry', async () => {
   await openPinSetup();
   await submitNewPin('1111');
 
-  await pressButton('Start over');
+  await pressButtonAndSettle('Start over');
   await setNewPin('2222');
 
   expect(await findHome()).toBeVisible();
@@ -79,7 +79,7 @@ test('a PIN that cannot be stored is explained', async () => {
 test('the user can go back and sign in with another number', async () => {
   await openPinSetup();
 
-  await pressButton('Sign in with another number');
+  await pressButtonAndSettle('Sign in with another number');
 
   expect(screen.getByLabelText('Phone number')).toHaveDisplayValue('');
 });

@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
+import { advanceTime } from '@dev/testing/interactions';
 import {
-  advanceTime,
   createReturningApp,
   findHome,
   mockHardwareBack,
-  pressButton,
+  pressButtonAndSettle,
   queryHome,
   relaunchApp,
   renderApp,
@@ -100,7 +100,7 @@ describe('Forgot PIN', () => {
     const { device } = await openLockScreen();
     const storedItems = device.state.secureStore.items;
 
-    await pressButton(/Forgot PIN/);
+    await pressButtonAndSettle(/Forgot PIN/);
     await submitPhone();
     await typeCode('000000');
 
@@ -109,9 +109,9 @@ describe('Forgot PIN', () => {
 
   test('can be left by its back button', async () => {
     await openLockScreen();
-    await pressButton(/Forgot PIN/);
+    await pressButtonAndSettle(/Forgot PIN/);
 
-    await pressButton('Back to PIN');
+    await pressButtonAndSettle('Back to PIN');
     await typePin(SAMPLE_PIN);
 
     expect(await findHome()).toBeVisible();
@@ -120,7 +120,7 @@ describe('Forgot PIN', () => {
   test('can be left by Android Back', async () => {
     const pressBack = mockHardwareBack();
     await openLockScreen();
-    await pressButton(/Forgot PIN/);
+    await pressButtonAndSettle(/Forgot PIN/);
 
     await pressBack();
 
@@ -129,14 +129,14 @@ describe('Forgot PIN', () => {
 
   test('left during the check of another user’s code, opens nothing of the first user', async () => {
     const app = await openLockScreen();
-    await pressButton(/Forgot PIN/);
+    await pressButtonAndSettle(/Forgot PIN/);
     app.api.interceptRequests(({ path }) =>
       path === '/auth/sms/verify'
         ? new Promise((resolve) => setTimeout(() => resolve(undefined), 5000))
         : undefined,
     );
     await signInByPhone(app, '+79005550124');
-    await pressButton('Back to PIN');
+    await pressButtonAndSettle('Back to PIN');
     app.device.secureStore.setAvailable(false);
 
     await advanceTime(5000);
@@ -146,7 +146,7 @@ describe('Forgot PIN', () => {
 
   test('leads to a new PIN after the code', async () => {
     const app = await openLockScreen();
-    await pressButton(/Forgot PIN/);
+    await pressButtonAndSettle(/Forgot PIN/);
     await signInByPhone(app);
     await setNewPin('98765');
     await relaunchApp(app);

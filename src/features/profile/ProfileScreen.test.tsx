@@ -1,19 +1,24 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
-import { advanceTime, pressButton, relaunchApp, renderUnlockedApp } from '@dev/testing/renderApp';
+import {
+  pressButtonAndSettle,
+  relaunchApp,
+  renderUnlockedApp,
+  settleApp,
+} from '@dev/testing/renderApp';
 
 jest.useFakeTimers();
 
 async function openProfile() {
   const app = await renderUnlockedApp();
-  await pressButton('Profile');
+  await pressButtonAndSettle('Profile');
   return app;
 }
 
 async function chooseOption(row: RegExp, option: RegExp) {
-  await pressButton(row);
+  await pressButtonAndSettle(row);
   await fireEvent.press(screen.getByRole('radio', { name: option }));
-  await advanceTime();
+  await settleApp();
 }
 
 test.each(['Irina Sokolova', '+7 900 555 01 23', 'Employee ID 04117', 'Version 1.0.0'])(
@@ -28,7 +33,7 @@ test.each(['Irina Sokolova', '+7 900 555 01 23', 'Employee ID 04117', 'Version 1
 test('the offline data row shows its age and opens the details', async () => {
   await openProfile();
 
-  await pressButton(/Offline data.*Just now/);
+  await pressButtonAndSettle(/Offline data.*Just now/);
 
   expect(screen.getByRole('heading', { name: 'Offline data' })).toBeVisible();
 });
@@ -62,9 +67,9 @@ test('a setting that cannot be stored says so', async () => {
 test('sign-out asks first, then deletes the token', async () => {
   const { device } = await openProfile();
 
-  await pressButton('Sign out');
+  await pressButtonAndSettle('Sign out');
   await fireEvent.press(within(screen.getByLabelText('Sign out?')).getByLabelText('Sign out'));
-  await advanceTime();
+  await settleApp();
 
   expect(screen.getByRole('status')).toHaveTextContent(/You have signed out/);
   expect(device.state.secureStore.items.session).toBeUndefined();

@@ -1,10 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { advanceTime } from '@dev/testing/interactions';
 import {
-  advanceTime,
   createReturningApp,
   findHome,
-  pressButton,
+  pressButtonAndSettle,
   queryHome,
   relaunchApp,
   renderApp,
@@ -37,8 +37,8 @@ async function relaunchAndUnlock(app: TestApp) {
 }
 
 async function openNotesFromProfile() {
-  await pressButton('Profile');
-  await pressButton(/What’s new/);
+  await pressButtonAndSettle('Profile');
+  await pressButtonAndSettle(/What’s new/);
 }
 
 test('a new version shows its notes after the PIN, once', async () => {
@@ -47,7 +47,7 @@ test('a new version shows its notes after the PIN, once', async () => {
 
   await typePin(SAMPLE_PIN);
   expect(screen.getByText(NOTE)).toBeVisible();
-  await pressButton('Continue');
+  await pressButtonAndSettle('Continue');
   await relaunchAndUnlock(app);
 
   expect(await findHome()).toBeVisible();
@@ -59,7 +59,7 @@ test('the notes come before the location gate', async () => {
   app.device.location.setAccess('denied');
   await unlockApp(app);
 
-  await pressButton('Continue');
+  await pressButtonAndSettle('Continue');
 
   expect(screen.getByRole('heading', { name: 'Location is needed' })).toBeVisible();
 });
@@ -113,10 +113,10 @@ test('Profile reopens the notes offline, in either language', async () => {
 
   await openNotesFromProfile();
   expect(screen.getByText('Note (en)')).toBeVisible();
-  await pressButton('Close');
-  await pressButton(/Language/);
+  await pressButtonAndSettle('Close');
+  await pressButtonAndSettle(/Language/);
   await fireEvent.press(screen.getByRole('radio', { name: /Русский/ }));
-  await pressButton(/Что нового/);
+  await pressButtonAndSettle(/Что нового/);
 
   expect(screen.getByText('Note (ru)')).toBeVisible();
 });
@@ -130,7 +130,7 @@ test('Profile offers a retry when the notes are not on the phone', async () => {
   expect(screen.getByText('The notes aren’t on this phone yet')).toBeVisible();
 
   stopIntercepting();
-  await pressButton('Try again');
+  await pressButtonAndSettle('Try again');
 
   expect(screen.getByText(NOTE)).toBeVisible();
 });

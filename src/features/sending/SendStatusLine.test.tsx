@@ -1,11 +1,8 @@
 import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { act, screen, userEvent } from '@testing-library/react-native';
 
-import {
-  advanceTime,
-  sendNewInspection,
-  startAppOnFakeTimers,
-} from '@dev/testing/fakeTimerHelpers';
+import { sendNewInspection, startAppOnFakeTimers } from '@dev/testing/fakeTimerHelpers';
+import { advanceTime } from '@dev/testing/interactions';
 import { renderMainScreens } from '@dev/testing/renderMainScreens';
 import { interceptRoute, SERVICE_UNAVAILABLE } from '@dev/testing/sendHelpers';
 

@@ -1,13 +1,13 @@
 import { millisecondsInMinute } from 'date-fns/constants';
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { listPhotos } from '@/domain/inspection';
 import {
-  advanceTime,
   sendNewInspection,
   sendStoredInspection,
   startAppOnFakeTimers,
 } from '@dev/testing/fakeTimerHelpers';
+import { advanceTime, pressButton } from '@dev/testing/interactions';
 import { renderMainScreens } from '@dev/testing/renderMainScreens';
 import { ONE_FAULT_CAR_NUMBER } from '@dev/testing/sampleData';
 import {
@@ -23,18 +23,7 @@ const REFUSAL = { status: 422, body: { code: 'invalid_request', text: 'The stati
 async function renderOverview(app, { id }) {
   await renderMainScreens(app, { routes: [{ name: 'Overview', params: { inspectionId: id } }] });
   await screen.findByText('Conclusion formed');
-  await passTime();
-}
-
-function passTime(durationMs = 100) {
-  return act(() => advanceTime(durationMs));
-}
-
-async function pressButton(name) {
-  await userEvent
-    .setup({ advanceTimers: jest.advanceTimersByTime })
-    .press(await screen.findByRole('button', { name }));
-  await passTime();
+  await advanceTime(100);
 }
 
 test('waits for a network, then shows the server reference', async () => {
@@ -70,7 +59,7 @@ test('counts down to the next attempt', async () => {
   interceptRoute(app.api, 'POST /media', SERVICE_UNAVAILABLE);
   await renderOverview(app, await sendNewInspection(app));
 
-  await passTime(10_000);
+  await advanceTime(10_000);
 
   expect(screen.getByText(/^Next attempt in 0:2[01]$/)).toBeOnTheScreen();
 });
@@ -93,7 +82,7 @@ test('shows the reference of accounting when it arrives', async () => {
   await renderOverview(app, inspection);
 
   app.api.setDelivery(inspection.id, { state: 'delivered', accountingReference: 'ACC-77' });
-  await passTime();
+  await advanceTime(100);
 
   expect(screen.getByText(/ACC-77/)).toBeOnTheScreen();
 });

@@ -5,7 +5,7 @@ import { createFakeDevice } from '@dev/testing/createFakeDevice';
 import {
   createReturningApp,
   findHome,
-  pressButton,
+  pressButtonAndSettle,
   renderApp,
   SAMPLE_PIN,
   typePin,
@@ -67,7 +67,7 @@ test('a failed migration is explained, and can be retried', async () => {
   expect(app.device.lifecycle.isSplashScreenVisible).toBe(false);
 
   app.device.sql.setWritesFailing(false);
-  await pressButton('Try again');
+  await pressButtonAndSettle('Try again');
 
   expect(screen.getByLabelText('Phone number')).toBeVisible();
 });
@@ -76,11 +76,11 @@ test('an unavailable secure store does not sign the user out', async () => {
   const app = await createReturningApp();
   app.device.secureStore.setAvailable(false);
   await renderApp(app);
-  await pressButton('Try again');
+  await pressButtonAndSettle('Try again');
   expect(screen.getByRole('heading', { name: 'Couldn’t read your sign-in' })).toBeVisible();
 
   app.device.secureStore.setAvailable(true);
-  await pressButton('Try again');
+  await pressButtonAndSettle('Try again');
 
   expect(screen.getByText('Enter your PIN')).toBeVisible();
 });
@@ -94,7 +94,7 @@ test('after a render error the app reopens at Home, with the inspection kept', a
   await typePin(SAMPLE_PIN);
   expect(await screen.findByRole('heading', { name: 'Something went wrong' })).toBeVisible();
 
-  await pressButton('Back to inspections');
+  await pressButtonAndSettle('Back to inspections');
 
   expect(await findHome()).toBeVisible();
   expect(await screen.findByText(/5373\s6211/)).toBeVisible();

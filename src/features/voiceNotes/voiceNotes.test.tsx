@@ -1,15 +1,14 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import {
-  advanceTime,
   answerDialog,
   installFakeTimers,
   openEditor,
-  pressButton,
   readFinding,
   restartAtEditor,
 } from '@dev/testing/findingEditor';
 import type { EditorApp } from '@dev/testing/findingEditor';
+import { advanceTime, pressButton } from '@dev/testing/interactions';
 import { buildInspection, completeInspection } from '@dev/testing/sampleData';
 import { addEvidence } from '@dev/testing/sampleEvidence';
 

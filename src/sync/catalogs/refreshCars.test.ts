@@ -2,6 +2,7 @@ import { millisecondsInMinute } from 'date-fns/constants';
 
 import { setStation } from '@/domain/inspectionEdits';
 import { getPositionNorthOfDepot } from '@dev/gateways/positions';
+import { advanceTime } from '@dev/testing/interactions';
 import {
   applyEdits,
   buildInspection,
@@ -9,7 +10,7 @@ import {
   SAMPLE_TIME,
   ONE_FAULT_CAR_NUMBER,
 } from '@dev/testing/sampleData';
-import { advanceTime, startAppOnFakeTimers } from '@dev/testing/fakeTimerHelpers';
+import { startAppOnFakeTimers } from '@dev/testing/fakeTimerHelpers';
 import { listRequests } from '@dev/testing/sendHelpers';
 import { restartSignedInApp, storeInspection } from '@dev/testing/testServices';
 

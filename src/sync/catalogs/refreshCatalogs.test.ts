@@ -1,11 +1,8 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 
 import { queryKeys } from '@/shared/api/queryKeys';
-import {
-  advanceTime,
-  sendStoredInspection,
-  startAppOnFakeTimers,
-} from '@dev/testing/fakeTimerHelpers';
+import { sendStoredInspection, startAppOnFakeTimers } from '@dev/testing/fakeTimerHelpers';
+import { advanceTime } from '@dev/testing/interactions';
 import {
   CAPTIVE_PORTAL_PAGE,
   interceptRoute,

@@ -1,6 +1,7 @@
 import { addPhoto, addVoiceNote } from '@/domain/inspectionEdits';
 import { getVoiceNotePath, getMediaDirectory } from '@/domain/mediaPaths';
 import { getPositionNorthOfDepot } from '@dev/gateways/positions';
+import { advanceTime } from '@dev/testing/interactions';
 import {
   applyEdits,
   buildInspection,
@@ -9,7 +10,6 @@ import {
   SAMPLE_FIX,
 } from '@dev/testing/sampleData';
 import {
-  advanceTime,
   sendNewInspection,
   sendStoredInspection,
   startAppOnFakeTimers,

@@ -1,11 +1,8 @@
 import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 
+import { advanceTime } from '@dev/testing/interactions';
 import { buildInspection } from '@dev/testing/sampleData';
-import {
-  advanceTime,
-  sendNewInspection,
-  startAppOnFakeTimers,
-} from '@dev/testing/fakeTimerHelpers';
+import { sendNewInspection, startAppOnFakeTimers } from '@dev/testing/fakeTimerHelpers';
 import { listRequests, readInspection } from '@dev/testing/sendHelpers';
 import { storeInspection } from '@dev/testing/testServices';
 

@@ -1,11 +1,8 @@
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 
 import { listPhotos } from '@/domain/inspection';
-import {
-  advanceTime,
-  sendNewInspection,
-  startAppOnFakeTimers,
-} from '@dev/testing/fakeTimerHelpers';
+import { sendNewInspection, startAppOnFakeTimers } from '@dev/testing/fakeTimerHelpers';
+import { advanceTime } from '@dev/testing/interactions';
 import { interceptRoute, readInspection, storeReadyInspection } from '@dev/testing/sendHelpers';
 
 async function sendAndDeliver(app) {

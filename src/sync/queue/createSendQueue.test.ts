@@ -4,11 +4,11 @@ import migrations from '@/database/migrations/bundle.json';
 import { listPhotos } from '@/domain/inspection';
 import { removePhoto } from '@/domain/inspectionEdits';
 import {
-  advanceTime,
   sendNewInspection,
   sendStoredInspection,
   startAppOnFakeTimers,
 } from '@dev/testing/fakeTimerHelpers';
+import { advanceTime } from '@dev/testing/interactions';
 import {
   getMediaId,
   isRoute,

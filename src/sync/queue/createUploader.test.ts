@@ -5,11 +5,11 @@ import { InMemoryApi } from '@dev/api/InMemoryApi';
 import { GRAY_JPEG } from '@dev/gateways/media/grayJpeg';
 import { createFakeDevice } from '@dev/testing/createFakeDevice';
 import {
-  advanceTime,
   sendNewInspection,
   sendStoredInspection,
   startAppOnFakeTimers,
 } from '@dev/testing/fakeTimerHelpers';
+import { advanceTime } from '@dev/testing/interactions';
 import {
   interceptRoute,
   listRequests,

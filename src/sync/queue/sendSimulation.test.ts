@@ -2,7 +2,7 @@ import { listPhotos } from '@/domain/inspection';
 import { InMemoryApi } from '@dev/api/InMemoryApi';
 import { GRAY_JPEG } from '@dev/gateways/media/grayJpeg';
 import { createFakeDevice, restartFakeDevice } from '@dev/testing/createFakeDevice';
-import { advanceTime } from '@dev/testing/fakeTimerHelpers';
+import { advanceTime } from '@dev/testing/interactions';
 import {
   CAPTIVE_PORTAL_PAGE,
   listRequests,

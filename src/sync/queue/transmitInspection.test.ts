@@ -5,11 +5,11 @@ import { refreshCar } from '@/domain/refreshCar';
 import { StatusTransitionError } from '@/domain/status';
 import { getPositionNorthOfDepot } from '@dev/gateways/positions';
 import {
-  advanceTime,
   sendNewInspection,
   sendStoredInspection,
   startAppOnFakeTimers,
 } from '@dev/testing/fakeTimerHelpers';
+import { advanceTime } from '@dev/testing/interactions';
 import {
   applyEdits,
   buildInspection,
@@ -55,8 +55,10 @@ test('uploads every photo and voice note before the conclusion', async () => {
 test('a double tap on Send posts one conclusion', async () => {
   const app = await startAppOnFakeTimers();
   const { id } = await storeReadyInspection(app);
+  const { sync } = app.services;
 
-  await Promise.all([sendStoredInspection(app, id), sendStoredInspection(app, id)]);
+  await Promise.all([sync.sendInspection(id, SEND_DETAILS), sync.sendInspection(id, SEND_DETAILS)]);
+  await advanceTime();
 
   expect(listRequests(app.api, 'POST /inspections')).toHaveLength(1);
 });

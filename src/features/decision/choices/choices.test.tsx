@@ -1,7 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { setDecision } from '@/domain/inspectionEdits';
-import { openInspectionScreen, pressButton, pressRadio } from '@dev/testing/openInspectionScreen';
+import { pressButton, pressRadio } from '@dev/testing/interactions';
+import { openInspectionScreen } from '@dev/testing/openInspectionScreen';
 import { applyEdits, getSampleCar } from '@dev/testing/sampleData';
 import { buildConfirmedInspection } from '@dev/testing/sampleInspections';
 

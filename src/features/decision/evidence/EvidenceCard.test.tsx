@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { openInspectionScreen, pressButton } from '@dev/testing/openInspectionScreen';
+import { pressButton } from '@dev/testing/interactions';
+import { openInspectionScreen } from '@dev/testing/openInspectionScreen';
 import { buildInspection, getSampleCar } from '@dev/testing/sampleData';
 import { addEarlierInspection } from '@dev/testing/sampleEvidence';
 import {

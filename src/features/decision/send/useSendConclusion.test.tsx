@@ -2,7 +2,8 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { FIX_TIMEOUT_MS } from '@/domain/fix';
 import { setDecision } from '@/domain/inspectionEdits';
-import { openInspectionScreen, pressButton, pressRadio } from '@dev/testing/openInspectionScreen';
+import { pressButton, pressRadio } from '@dev/testing/interactions';
+import { openInspectionScreen } from '@dev/testing/openInspectionScreen';
 import { applyEdits, buildInspection, completeInspection } from '@dev/testing/sampleData';
 import {
   buildConfirmedInspection,

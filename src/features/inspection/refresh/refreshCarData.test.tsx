@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { pressButton } from '@dev/testing/interactions';
 import { openOverview } from '@dev/testing/openOverview';
 import {
   buildInspection,
@@ -19,10 +20,6 @@ function dropCodeAndNarrowRange(app: SignedInApp) {
   const car = getServerCar(app);
   car.faults = car.faults.filter(({ code }) => code !== '540');
   car.measurementTemplates.find(({ id }) => id === 'flange-thickness')!.min = 20;
-}
-
-async function pressButton(name: string | RegExp) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 function readInspection({ services }: SignedInApp) {
