@@ -13,8 +13,15 @@ import {
 } from '@dev/testing/sampleData';
 import { startSignedInApp, storeInspection } from '@dev/testing/testServices';
 
+jest.useFakeTimers();
+
 const draft = { ...buildInspection(getSampleCar(THREE_FAULT_CAR_NUMBER)), stationName: 'Topki' };
 const ready = completeInspection(buildInspection());
+const failed = {
+  ...ready,
+  status: 'failed',
+  failure: { code: 'refused', text: 'No', mediaId: null },
+};
 
 async function openHome(inspections, settings, api) {
   const app = await startSignedInApp(createFakeDevice(settings), api);
@@ -64,11 +71,6 @@ test('a filter without inspections explains itself', async () => {
 });
 
 test('the Failed filter goes with the last failed inspection, and the list shows all', async () => {
-  const failed = {
-    ...ready,
-    status: 'failed',
-    failure: { code: 'refused', text: 'No', mediaId: null },
-  };
   const app = await openHome([draft, failed]);
   await userEvent.press(await screen.findByRole('radio', { name: 'Failed 1' }));
 
@@ -76,6 +78,31 @@ test('the Failed filter goes with the last failed inspection, and the list shows
 
   expect(await screen.findByRole('radio', { name: 'All', checked: true })).toBeVisible();
   expect(screen.queryByRole('radio', { name: /Failed/ })).toBeNull();
+});
+
+test('a later failure does not select the Failed filter again', async () => {
+  const app = await openHome([draft, failed]);
+  await userEvent.press(await screen.findByRole('radio', { name: 'Failed 1' }));
+  await act(() => app.services.repositories.inspections.deleteInspection(failed.id));
+  await screen.findByRole('radio', { name: 'All', checked: true });
+
+  await act(() => storeInspection(app, failed));
+
+  expect(await screen.findByRole('radio', { name: 'Failed 1', checked: false })).toBeVisible();
+});
+
+test('"Try again" after a failed read restores the cards and the filters', async () => {
+  const app = await startSignedInApp();
+  await app.services.sync.refreshAll();
+  const { inspectionList } = app.services.repositories;
+  jest.spyOn(inspectionList, 'listInspections').mockRejectedValueOnce(new Error('SQLITE_BUSY'));
+  jest.spyOn(inspectionList, 'countByStatus').mockRejectedValueOnce(new Error('SQLITE_BUSY'));
+  await renderMainScreens(app, { inspections: [draft] });
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Try again' }));
+
+  expect(await screen.findByRole('radio', { name: 'Draft 1' })).toBeVisible();
+  expect(await screen.findByText(/6243\s8718/)).toBeVisible();
 });
 
 test('a search without matches says so', async () => {

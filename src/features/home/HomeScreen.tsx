@@ -31,18 +31,23 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
   const styles = useStyles();
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
-  const [chosenFilter, setFilter] = useState<InspectionFilter>({ status: 'all', query: '' });
-  const counts = useStatusCounts().data;
+  const [filter, setFilter] = useState<InspectionFilter>({ status: 'all', query: '' });
+  const countsQuery = useStatusCounts();
+  const counts = countsQuery.data;
   // The Failed filter exists only while an inspection has failed.
-  const isFilterGone = chosenFilter.status === 'failed' && counts?.failed === 0;
-  const filter: InspectionFilter = isFilterGone ? { ...chosenFilter, status: 'all' } : chosenFilter;
+  if (filter.status === 'failed' && counts?.failed === 0) setFilter({ ...filter, status: 'all' });
   const hasInspections = Object.values(counts ?? {}).some((count) => count > 0);
   const list = useInspectionList(filter);
   const { refresh, isRefreshing } = useRefreshOfflineData();
   const minuteCount = useMinuteCount();
 
+  function reloadList(): void {
+    void list.refetch();
+    void countsQuery.refetch();
+  }
+
   function renderEmptyList(): ReactElement {
-    if (list.isError) return <ErrorState onRetry={() => void list.refetch()} />;
+    if (list.isError || countsQuery.isError) return <ErrorState onRetry={reloadList} />;
     if (list.isPending || !counts) return <LoadingState />;
     return <HomeEmptyState filter={hasInspections ? filter : null} />;
   }

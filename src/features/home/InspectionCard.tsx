@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Divider } from 'react-native-paper';
 
 import type { InspectionSummary } from '@/database/inspectionListRepository';
 import { SendStatusLine } from '@/features/sending/SendStatusLine';
@@ -59,6 +60,7 @@ export function InspectionCard({ inspection, onPress }: InspectionCardProps): Re
       {/* Outside the touchable summary, because it can hold a button of its own. */}
       {hasSendStatus && (
         <View style={styles.sendStatus}>
+          <Divider bold />
           <SendStatusLine inspectionId={inspection.id} />
         </View>
       )}
@@ -66,7 +68,7 @@ export function InspectionCard({ inspection, onPress }: InspectionCardProps): Re
   );
 }
 
-const useStyles = createStyles(({ colors, spacing, radii }) => ({
+const useStyles = createStyles(({ spacing, radii }) => ({
   card: { marginHorizontal: spacing.lg, marginBottom: spacing.md, padding: 0, gap: 0 },
   summary: { gap: 6, padding: spacing.lg, borderRadius: radii.card },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
@@ -75,8 +77,7 @@ const useStyles = createStyles(({ colors, spacing, radii }) => ({
   grow: { flex: 1 },
   sendStatus: {
     marginHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-    borderTopWidth: 1,
-    borderTopColor: colors.divider,
+    gap: spacing.md,
+    paddingBottom: spacing.md,
   },
 }));
