@@ -1,12 +1,12 @@
 """The base schema and the field types that every API schema uses."""
 
-from collections.abc import Mapping
+from collections.abc import Hashable, Mapping, Sequence
 from datetime import datetime
 from enum import StrEnum
 from typing import Any
 
 import apiflask
-from marshmallow import EXCLUDE, fields
+from marshmallow import EXCLUDE, ValidationError, fields
 from marshmallow.validate import Length, Range
 
 MAX_ID_LENGTH = 100
@@ -22,6 +22,11 @@ class Schema(apiflask.Schema):
     def on_bind_field(self, field_name: str, field_obj: fields.Field[Any]) -> None:
         first_word, *other_words = field_name.split("_")
         field_obj.data_key = field_obj.data_key or first_word + "".join(map(str.title, other_words))
+
+
+def validate_unique(values: Sequence[Hashable], value_name: str, field_name: str) -> None:
+    if len(set(values)) < len(values):
+        raise ValidationError(f"Each {value_name} must be unique.", field_name)
 
 
 class Text(fields.String):

@@ -21,7 +21,7 @@ def _use_json_logs(**_arguments: object) -> None:
     configure_logging()
 
 
-def _register_task(function: Callable[[], None]) -> None:
+def _register_task(function: Callable[[], object]) -> None:
     @app.task(name=function.__name__)
     def run_in_app_context() -> None:
         with flask_app.app_context():

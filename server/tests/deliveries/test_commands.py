@@ -21,6 +21,7 @@ def fail_delivery(inspection_id, company, run_task):
     [
         (REFUSAL, "refused\t1\tUnknown detachment"),
         (OUTAGE, "pending\t1\tPOST /conclusions returned status 503"),
+        ({"accountingReference": 7}, "{'accountingReference': ['Not a valid string.']}"),
     ],
 )
 def test_list_shows_why_a_conclusion_is_undelivered(

@@ -9,7 +9,8 @@ def is_valid_car_number(text: str) -> bool:
     """Return whether `text` is 8 digits that end in their Luhn check digit."""
     if not re.fullmatch(r"[0-9]{8}", text):
         return False
-    products = (int(d) * weight for d, weight in zip(text, _CHECK_DIGIT_WEIGHTS, strict=True))
+    digits = map(int, text)
+    products = (digit * weight for digit, weight in zip(digits, _CHECK_DIGIT_WEIGHTS, strict=True))
     return sum(product // 10 + product % 10 for product in products) % 10 == 0
 
 

@@ -13,6 +13,7 @@ class MirroredRecord(Model):
     key: Mapped[str] = mapped_column(primary_key=True, sort_order=-1)
     record: Mapped[JsonObject]
     # The digest of the record as received, so that an unchanged one is not validated again.
+    # A migration that goes with a changed record schema must set it to "".
     source_digest: Mapped[str]
     # Whether accounting's listing holds the record. Rows are never deleted by a sync.
     is_listed: Mapped[bool]

@@ -1,6 +1,7 @@
+import json
 from enum import StrEnum
 
-from marshmallow import ValidationError, fields, validates_schema
+from marshmallow import ValidationError, fields, pre_load, validates_schema
 from marshmallow.validate import Length, Range
 from webargs.fields import DelimitedList
 
@@ -16,12 +17,29 @@ from wheeltap.schemas import (
     Schema,
     Text,
     Timestamp,
+    validate_unique,
 )
 
 MAX_FAULTS = 100
 MAX_TEMPLATES_PER_FAULT = 50
 MAX_EQUIPMENT_ITEMS = 200
 MAX_STATION_NAME_LENGTH = 200
+# The share of a conclusion's 4 MB body that its copy of the car's data may take.
+MAX_SNAPSHOT_BYTES = 1024 * 1024
+
+
+class _RecordSchema(Schema):
+    """Reads a missing nullable key as null, because many serializers omit nulls."""
+
+    @pre_load
+    def add_missing_nulls(self, record: object, **_options: object) -> object:
+        if not isinstance(record, dict):
+            return record
+        return {field.data_key: None for field in self.fields.values() if field.allow_none} | record
+
+
+def _validate_unique_ids(items: list[JsonObject], field_name: str) -> None:
+    validate_unique([item["id"] for item in items], "id", field_name)
 
 
 class StationKind(StrEnum):
@@ -41,7 +59,7 @@ class StationListSchema(Schema):
     items = fields.List(fields.Nested(StationSchema), required=True)
 
 
-class MeasurementTemplateSchema(Schema):
+class MeasurementTemplateSchema(_RecordSchema):
     id = Identifier()
     label = Text()
     unit = Text()
@@ -52,15 +70,24 @@ class MeasurementTemplateSchema(Schema):
     operating_limit_max = fields.Float(required=True, allow_none=True)
 
     @validates_schema
-    def validate_range(self, template: JsonObject, **_options: object) -> None:
+    def validate_ranges(self, template: JsonObject, **_options: object) -> None:
         if template["min"] > template["max"]:
             raise ValidationError("Must not be greater than max.", "min")
+        limit_min, limit_max = template["operating_limit_min"], template["operating_limit_max"]
+        if limit_min is not None and limit_max is not None and limit_min > limit_max:
+            raise ValidationError(
+                "Must not be greater than operatingLimitMax.", "operatingLimitMin"
+            )
 
 
 class FaultCodeSchema(Schema):
     code = Identifier()
     title = Text()
     measurement_templates = BoundedList(MeasurementTemplateSchema, MAX_TEMPLATES_PER_FAULT)
+
+    @validates_schema
+    def validate_templates(self, fault_code: JsonObject, **_options: object) -> None:
+        _validate_unique_ids(fault_code["measurement_templates"], "measurementTemplates")
 
 
 class FaultCatalogSchema(Schema):
@@ -74,6 +101,10 @@ class FaultReportSchema(Schema):
     reported_violation = Text(4000)
     reported_at = Timestamp()
     measurement_template_ids = BoundedList(Identifier(), MAX_TEMPLATES_PER_FAULT)
+
+    @validates_schema
+    def validate_template_ids(self, fault: JsonObject, **_options: object) -> None:
+        validate_unique(fault["measurement_template_ids"], "id", "measurementTemplateIds")
 
 
 class EquipmentItemSchema(Schema):
@@ -102,7 +133,7 @@ class EarlierInspectionSchema(Schema):
     findings = fields.List(fields.Nested(EarlierFindingSchema), required=True)
 
 
-class CarRecordSchema(Schema):
+class CarRecordSchema(_RecordSchema):
     """A car as accounting gives it."""
 
     number = fields.String(required=True, validate=validate_car_number)
@@ -123,13 +154,25 @@ class CarRecordSchema(Schema):
     equipment = BoundedList(EquipmentItemSchema, MAX_EQUIPMENT_ITEMS)
 
     @validates_schema
-    def validate_faults(self, car: JsonObject, **_options: object) -> None:
+    def validate_ids(self, car: JsonObject, **_options: object) -> None:
         faults = car["faults"]
-        if len({fault["fault_report_id"] for fault in faults}) < len(faults):
-            raise ValidationError("Each faultReportId must be unique.", "faults")
+        validate_unique([fault["fault_report_id"] for fault in faults], "faultReportId", "faults")
+        _validate_unique_ids(car["measurement_templates"], "measurementTemplates")
+        _validate_unique_ids(car["equipment"], "equipment")
         template_ids = {template["id"] for template in car["measurement_templates"]}
         if any(not template_ids.issuperset(fault["measurement_template_ids"]) for fault in faults):
             raise ValidationError("measurementTemplateIds names an unknown template.", "faults")
+
+    @validates_schema
+    def validate_snapshot_size(self, car: JsonObject, **_options: object) -> None:
+        """A conclusion repeats the equipment, and the templates of each fault."""
+        templates = {template["id"]: template for template in car["measurement_templates"]}
+        template_ids = [
+            item for fault in car["faults"] for item in fault["measurement_template_ids"]
+        ]
+        snapshot = [*car["equipment"], *map(templates.get, template_ids)]
+        if len(json.dumps(snapshot, ensure_ascii=False).encode()) > MAX_SNAPSHOT_BYTES:
+            raise ValidationError(f"Equipment and templates exceed {MAX_SNAPSHOT_BYTES} bytes.")
 
 
 class CarSchema(CarRecordSchema):

@@ -1,4 +1,6 @@
+import json
 from collections.abc import Iterator
+from typing import Any
 
 import requests
 from marshmallow import ValidationError, fields
@@ -26,11 +28,19 @@ class _RefusalSchema(Schema):
     text = Text(10_000, min_length=1)
 
 
+def _parse_json(response: requests.Response) -> Any:
+    # `response.json()` rejects a byte-order mark, and decodes text/plain as Latin-1.
+    try:
+        return json.loads(response.content)
+    except ValueError:
+        raise GatewayError(f"A {response.status_code} reply is not JSON in UTF-8") from None
+
+
 def _parse_reply(response: requests.Response, schema: Schema) -> JsonObject:
     try:
-        reply: JsonObject = schema.load(response.json())
-    except (ValueError, ValidationError):
-        raise GatewayError(f"The body of a {response.status_code} reply is invalid") from None
+        reply: JsonObject = schema.load(_parse_json(response))
+    except ValidationError as error:
+        raise GatewayError(f"A {response.status_code} reply is invalid: {error.messages}") from None
     return reply
 
 
@@ -54,10 +64,10 @@ class AccountingGateway(HttpGateway):
         response = self._send_request("GET", f"/cars/{number}", expected_error_statuses={404})
         if response.status_code == 404:
             return None
-        try:
-            return dict(response.json())
-        except (ValueError, TypeError):
-            raise GatewayError(f"GET /cars/{number} did not return a JSON object") from None
+        record = _parse_json(response)
+        if not isinstance(record, dict):
+            raise GatewayError(f"GET /cars/{number} did not return a JSON object")
+        return record
 
     def send_conclusion(self, conclusion: JsonObject) -> str:
         """Return accounting's reference, or raise ConclusionRefusedError."""

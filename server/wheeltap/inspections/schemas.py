@@ -1,5 +1,3 @@
-from collections.abc import Hashable, Sequence
-
 from marshmallow import ValidationError, fields, validates_schema
 from marshmallow.validate import Length, Range
 from webargs.fields import DelimitedList
@@ -25,12 +23,8 @@ from wheeltap.schemas import (
     Schema,
     Text,
     Timestamp,
+    validate_unique,
 )
-
-
-def _validate_unique(values: Sequence[Hashable], value_name: str, field_name: str) -> None:
-    if len(set(values)) < len(values):
-        raise ValidationError(f"Each {value_name} must be unique.", field_name)
 
 
 class FixSchema(Schema):
@@ -80,7 +74,7 @@ class ConclusionFindingSchema(Schema):
         if finding["is_extra"] and finding["verdict"] != FindingVerdict.CONFIRMED:
             raise ValidationError("Must be confirmed when isExtra is true.", "verdict")
         template_ids = [measurement["template_id"] for measurement in finding["measurements"]]
-        _validate_unique(template_ids, "templateId", "measurements")
+        validate_unique(template_ids, "templateId", "measurements")
 
 
 class ConclusionEquipmentItemSchema(EquipmentItemSchema):
@@ -114,8 +108,8 @@ class ConclusionSchema(Schema):
     def validate_findings(self, conclusion: JsonObject, **_options: object) -> None:
         findings = conclusion["findings"]
         report_ids = [finding["fault_report_id"] for finding in findings if not finding["is_extra"]]
-        _validate_unique([finding["id"] for finding in findings], "id", "findings")
-        _validate_unique(report_ids, "faultReportId", "findings")
+        validate_unique([finding["id"] for finding in findings], "id", "findings")
+        validate_unique(report_ids, "faultReportId", "findings")
 
 
 class ConclusionHeadersSchema(Schema):
