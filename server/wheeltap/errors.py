@@ -48,7 +48,7 @@ class ApiError(HTTPError):
         self.details = details
 
 
-def _describe_validation_error(detail: object) -> str:
+def create_validation_error(detail: object) -> ApiError:
     """Name the first invalid field in marshmallow's `{location: {field: [reason]}}` tree."""
     path = []
     while isinstance(detail, dict):
@@ -56,15 +56,16 @@ def _describe_validation_error(detail: object) -> str:
         if key != "_schema":
             path.append(str(key))
     reason = detail[0] if isinstance(detail, list) else detail
-    return format_message("invalid_field", field=".".join(path[1:] or path), reason=reason)
+    text = format_message("invalid_field", field=".".join(path[1:] or path), reason=reason)
+    return ApiError(422, "invalid_request", text)
 
 
 def _convert_error(error: HTTPError) -> ApiError:
     if isinstance(error, ApiError):
         return error
-    code = _CODES_BY_STATUS.get(error.status_code, "invalid_request")
-    text = _describe_validation_error(error.detail) if error.detail else None
-    return ApiError(error.status_code, code, text)
+    if error.detail:
+        return create_validation_error(error.detail)
+    return ApiError(error.status_code, _CODES_BY_STATUS.get(error.status_code, "invalid_request"))
 
 
 def _render_error(error: HTTPError) -> Response:

@@ -1,9 +1,14 @@
+import json
 import re
 
-from harness.records import build_car, build_conclusion, build_fault
+import pytest
+from marshmallow import ValidationError
+
+from harness.records import build_car, build_conclusion, build_fault, create_id
 from tests.helpers import get_error, run_in_parallel
 from wheeltap.catalog.sync import sync_cars
 from wheeltap.deliveries.service import deliver_conclusions
+from wheeltap.schemas import Text
 
 
 def test_an_accepted_conclusion_gets_a_reference_and_starts_delivery(client, gateways):
@@ -13,7 +18,7 @@ def test_an_accepted_conclusion_gets_a_reference_and_starts_delivery(client, gat
     assert gateways.task_queue.delivery_request_count == 1
 
 
-def test_a_retry_gets_the_same_reference_and_is_handed_over_once(client, company, run_task):
+def test_a_retry_gets_the_same_reference_and_is_delivered_once(client, company, run_task):
     conclusion = build_conclusion()
     first_response = client.send_inspection(conclusion)
     run_task(deliver_conclusions)
@@ -32,6 +37,27 @@ def test_a_retry_is_accepted_even_if_the_rules_would_now_refuse_it(client, compa
     run_task(sync_cars)
 
     assert client.post_conclusion(conclusion).json() == first_response.json()
+
+
+def test_a_retry_is_accepted_even_if_the_schema_would_now_refuse_it(client, monkeypatch):
+    conclusion = build_conclusion()
+    first_response = client.send_inspection(conclusion)
+
+    def refuse_text(*_arguments, **_options):
+        raise ValidationError("Longer than a new limit.")
+
+    monkeypatch.setattr(Text, "_deserialize", refuse_text)
+
+    assert client.post_conclusion(conclusion).json() == first_response.json()
+
+
+@pytest.mark.parametrize("body", [[], "text", None])
+def test_a_body_that_is_not_an_object_is_refused(client, body):
+    headers = {"Idempotency-Key": create_id(), "Content-Type": "application/json"}
+
+    response = client.post("/inspections", data=json.dumps(body), headers=headers)
+
+    assert get_error(response) == (422, "invalid_request")
 
 
 def test_a_refusal_does_not_use_up_the_key(client):
@@ -98,3 +124,9 @@ def test_another_users_delivery_is_not_listed(client, other_client):
     client.send_inspection(conclusion)
 
     assert other_client.get(f"/inspections?ids={conclusion['id']}").json() == {"items": []}
+
+
+def test_a_request_without_a_body_is_refused(client):
+    response = client.post("/inspections", headers={"Idempotency-Key": create_id()})
+
+    assert get_error(response) == (422, "invalid_request")

@@ -12,7 +12,7 @@ from tests.helpers import get_error
 from wheeltap.deliveries.service import deliver_conclusions
 
 
-def with_finding(**overrides):
+def override_finding(**overrides):
     return {"findings": [build_finding(**overrides)]}
 
 
@@ -30,11 +30,14 @@ def with_finding(**overrides):
         ({"findings": [{}] * 100_000}, "findings"),
         ({"findings": [build_finding(), build_finding()]}, "findings"),
         ({"equipment": build_equipment(changed=True, actualQty=1000)}, "equipment.0.actualQty"),
-        (with_finding(text="я" * 2001), "findings.0.text"),
-        (with_finding(isExtra=True), "findings.0.faultReportId"),
-        (with_finding(isExtra=True, faultReportId=None, verdict="rejected"), "findings.0.verdict"),
+        (override_finding(text="я" * 2001), "findings.0.text"),
+        (override_finding(isExtra=True), "findings.0.faultReportId"),
         (
-            with_finding(voiceNotes=[{"mediaId": create_id(), "durationSec": 126}]),
+            override_finding(isExtra=True, faultReportId=None, verdict="rejected"),
+            "findings.0.verdict",
+        ),
+        (
+            override_finding(voiceNotes=[{"mediaId": create_id(), "durationSec": 126}]),
             "findings.0.voiceNotes.0.durationSec",
         ),
     ],

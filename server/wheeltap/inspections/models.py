@@ -27,6 +27,7 @@ class Inspection(Model):
     inspected_at: Mapped[datetime]
     received_at: Mapped[datetime]
     conclusion: Mapped[JsonObject] = mapped_column(deferred=True)
+    # The digest of the request body as received, which identifies a repeat.
     conclusion_digest: Mapped[str]
     # The inspection as it appears in a car's `earlierInspections`.
     history_entry: Mapped[JsonObject] = mapped_column(deferred=True)

@@ -2,7 +2,6 @@ from apiflask import APIBlueprint
 
 from wheeltap.auth.tokens import get_current_claims, token_auth
 from wheeltap.deliveries.service import find_user_deliveries
-from wheeltap.errors import ApiError
 from wheeltap.inspections.schemas import (
     AcceptedConclusionSchema,
     ConclusionHeadersSchema,
@@ -12,7 +11,6 @@ from wheeltap.inspections.schemas import (
 )
 from wheeltap.inspections.service import accept_conclusion
 from wheeltap.json_objects import JsonObject
-from wheeltap.messages import format_message
 
 blueprint = APIBlueprint("inspections", __name__)
 
@@ -20,15 +18,14 @@ blueprint = APIBlueprint("inspections", __name__)
 @blueprint.post("/inspections")
 @blueprint.auth_required(token_auth)
 @blueprint.input(ConclusionHeadersSchema, location="headers", arg_name="headers")
-@blueprint.input(ConclusionSchema, arg_name="conclusion")
+@blueprint.input(ConclusionSchema, arg_name="body", validation=False)
 @blueprint.output(AcceptedConclusionSchema)
 @blueprint.doc(responses=[400, 409, 413])
-def create_inspection(headers: JsonObject, conclusion: JsonObject) -> JsonObject:
+def create_inspection(headers: JsonObject, body: JsonObject) -> JsonObject:
     """Accept a conclusion. A repeat returns the same reference."""
-    if headers["idempotency_key"] != conclusion["id"]:
-        text = format_message("invalid_field", field="Idempotency-Key", reason="Must equal id.")
-        raise ApiError(422, "invalid_request", text)
-    return {"server_ref": accept_conclusion(conclusion, get_current_claims().user_id)}
+    user_id = get_current_claims().user_id
+    # Without a JSON body, `body` is marshmallow's falsy `missing`.
+    return {"server_ref": accept_conclusion(headers["idempotency_key"], body or {}, user_id)}
 
 
 @blueprint.get("/inspections")
