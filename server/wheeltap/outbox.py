@@ -15,6 +15,7 @@ logger = logging.getLogger(__name__)
 
 FIRST_RETRY_DELAY = timedelta(seconds=5)
 MAX_RETRY_DELAY = timedelta(minutes=10)
+FAILING_RUN_TIME_LIMIT = timedelta(seconds=2)
 
 
 class OutboxEntry(Model):
@@ -29,8 +30,10 @@ class OutboxEntry(Model):
     def process_due(cls, send_entry: Callable[[Self], None]) -> Iterator[Self]:
         """Call `send_entry` on each due entry, and yield it once its success is committed.
 
-        The first failure ends the run, so an outage costs one timeout a run, not one an entry.
+        A failure after FAILING_RUN_TIME_LIMIT ends the run, so an unresponsive system costs one
+        timeout a run, not one an entry. An earlier failure does not delay the other entries.
         """
+        deadline = get_current_time() + FAILING_RUN_TIME_LIMIT
         while entry := cls._lock_next_due():
             try:
                 send_entry(entry)
@@ -38,7 +41,9 @@ class OutboxEntry(Model):
             except Exception as error:
                 entry._schedule_retry(error)
                 db.session.commit()
-                return
+                if get_current_time() >= deadline:
+                    return
+                continue
             entry.attempt_count += 1
             entry.next_attempt_at = None
             entry.last_error = None

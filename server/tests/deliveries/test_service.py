@@ -91,6 +91,32 @@ def test_a_conclusion_that_keeps_failing_does_not_hold_up_a_later_one(
     assert list(company.conclusions_by_key) == [later["id"]]
 
 
+def test_a_run_continues_after_a_conclusion_that_fails(
+    clock, client, inspection_id, company, run_task
+):
+    company.intercept_request = lambda: ("", 500) if request.json["id"] == inspection_id else None
+    clock.shift(timedelta(seconds=1))
+    later = build_conclusion()
+    client.send_inspection(later)
+
+    run_task(deliver_conclusions)
+
+    assert list(company.conclusions_by_key) == [later["id"]]
+
+
+def test_a_slow_failure_ends_the_run(clock, client, inspection_id, company, run_task, database):
+    def fail_slowly():
+        clock.shift(timedelta(seconds=8))
+        return "", 504
+
+    client.send_inspection(build_conclusion())
+    company.intercept_request = fail_slowly
+
+    run_task(deliver_conclusions)
+
+    assert database.execute("SELECT sum(attempt_count) FROM deliveries").fetchone() == (1,)
+
+
 def test_a_delivery_that_raises_is_postponed_with_its_error(inspection_id, run_task, database):
     database.execute("DELETE FROM media_files")
 
