@@ -1,4 +1,6 @@
 import io
+import os
+import time
 
 import pytest
 from PIL import Image
@@ -104,3 +106,18 @@ def test_a_write_that_fails_leaves_no_file(app, media_directory):
         write_file("ab/photo.jpg", FailingStream(b"content"))
 
     assert read_stored_files(media_directory) == []
+
+
+@pytest.mark.parametrize(("age_hours", "is_kept"), [(0, True), (2, False)])
+def test_an_upload_deletes_the_old_temporary_files_of_a_killed_process(
+    client, media_directory, age_hours, is_kept
+):
+    path = media_directory / "tmp" / "upload.tmp"
+    path.parent.mkdir(parents=True)
+    path.touch()
+    modified_at = time.time() - age_hours * 3600
+    os.utime(path, (modified_at, modified_at))
+
+    client.upload_media()
+
+    assert path.exists() == is_kept
