@@ -46,3 +46,16 @@ def test_spaces_and_trailing_slashes_in_origins_are_ignored(environment):
     config = load_config(environment | {"CORS_ORIGINS": "http://a.example/, http://b.example"})
 
     assert config["CORS_ORIGINS"] == ["http://a.example", "http://b.example"]
+
+
+@pytest.mark.parametrize(
+    ("variables", "expected_name"),
+    [
+        ({"MAIL_USERNAME": "wheeltap"}, "MAIL_PASSWORD"),
+        ({"MAIL_DISPATCH_ADDRESS": "a@example.com, b@example.com"}, "MAIL_DISPATCH_ADDRESS"),
+        ({"MAIL_OPERATIONS_ADDRESS": "operations"}, "MAIL_OPERATIONS_ADDRESS"),
+    ],
+)
+def test_mail_settings_that_would_lose_mail_are_refused(environment, variables, expected_name):
+    with pytest.raises(ConfigurationError, match=expected_name):
+        load_config(environment | variables)

@@ -4,14 +4,15 @@ from collections.abc import Mapping
 from pathlib import Path
 from typing import Any
 
+import click
 import phonenumbers
-from marshmallow import EXCLUDE, Schema, ValidationError, fields
+from marshmallow import EXCLUDE, Schema, ValidationError, fields, validates_schema
 from marshmallow.validate import Length, OneOf, Range, Regexp
 from webargs.fields import DelimitedList
 
 
-class ConfigurationError(Exception):
-    """An environment variable is missing or invalid."""
+class ConfigurationError(click.ClickException):
+    """An environment variable is missing or invalid. `flask` prints it without a traceback."""
 
 
 def _create_url_field() -> fields.Url:
@@ -54,8 +55,13 @@ class _EnvironmentSchema(Schema):
     MAIL_USERNAME = fields.String(load_default=None)
     MAIL_PASSWORD = fields.String(load_default=None)
     MAIL_DEFAULT_SENDER = fields.String(required=True)
-    MAIL_DISPATCH_ADDRESS = fields.String(required=True)
-    MAIL_OPERATIONS_ADDRESS = fields.String(required=True)
+    MAIL_DISPATCH_ADDRESS = fields.Email(required=True)
+    MAIL_OPERATIONS_ADDRESS = fields.Email(required=True)
+
+    @validates_schema
+    def validate_mail_login(self, variables: dict[str, Any], **_options: object) -> None:
+        if (variables["MAIL_USERNAME"] is None) != (variables["MAIL_PASSWORD"] is None):
+            raise ValidationError("Must be set together with MAIL_USERNAME.", "MAIL_PASSWORD")
 
 
 def load_config(environment: Mapping[str, str]) -> dict[str, Any]:

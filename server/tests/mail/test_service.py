@@ -60,6 +60,15 @@ def test_dispatch_gets_one_summary_of_a_conclusion(client, collect_mail):
     ]
 
 
+def test_a_reading_is_not_rounded(client, collect_mail):
+    finding = build_finding(measurements=[{"templateId": "flange", "value": 23.456789}])
+    client.send_inspection(build_conclusion(findings=[finding]))
+
+    (mail,) = collect_mail("dispatch")
+
+    assert "23.456789 мм" in mail.get_content()
+
+
 def test_entered_text_stays_text(client, collect_mail):
     station_name = "Depot\r\nBcc: other@example.com"
     summary = "<b>{{ 7 * 7 }}</b>\r\n.\r\nEnd"
