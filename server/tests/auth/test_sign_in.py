@@ -42,7 +42,7 @@ def test_an_incomplete_phone_is_refused(anonymous_client, phone):
     assert get_error(anonymous_client.request_code(phone)) == (422, "invalid_phone")
 
 
-def test_a_stranger_gets_no_sms(anonymous_client, company):
+def test_an_unknown_phone_gets_no_sms(anonymous_client, company):
     assert get_error(anonymous_client.request_code("+79005559999")) == (403, "not_employee")
     assert company.sms_messages == []
 

@@ -42,7 +42,7 @@ def test_100_ids_fit_in_the_request_line(client):
     assert client.get("/inspections", params={"ids": ids}).json() == {"items": []}
 
 
-def test_an_upload_that_breaks_off_stores_nothing(client):
+def test_an_interrupted_upload_stores_nothing(client):
     media_id = create_id()
     upload = requests.Request(
         "POST",

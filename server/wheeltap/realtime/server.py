@@ -50,7 +50,7 @@ class _Connections:
             self._socketio.start_background_task(self._check_access_periodically)
         return True
 
-    def forget_socket(self, _reason: str) -> None:
+    def remove_socket(self, _reason: str) -> None:
         self._claims_by_socket_id.pop(request.sid, None)  # type: ignore[attr-defined]
 
     def _check_access_periodically(self) -> None:
@@ -83,4 +83,4 @@ def init_realtime(app: Flask) -> None:
     )
     connections = _Connections(app, socketio)
     socketio.on_event("connect", connections.accept_socket)
-    socketio.on_event("disconnect", connections.forget_socket)
+    socketio.on_event("disconnect", connections.remove_socket)
