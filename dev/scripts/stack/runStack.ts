@@ -45,7 +45,8 @@ function createServerCommands(config: StackConfig): ConcurrentlyCommandInput[] {
  * Resolves after SIGINT, and rejects when one of the processes fails.
  */
 export async function runStack(config: StackConfig, options: StackOptions): Promise<void> {
-  const syncServer = () => runFlask(config, ['sync']);
+  // A restarted stand-in no longer lists the records that tests registered.
+  const syncServer = () => runFlask(config, ['sync', '--allow-shrink']);
 
   await mkdir(config.stateDirectory, { recursive: true });
   await createDatabaseIfMissing(config.databaseUrl);
