@@ -2,11 +2,16 @@ import { expect } from '@playwright/test';
 import type { Page } from '@playwright/test';
 
 import { getPositionNorthOfDepot } from '@dev/gateways/positions';
-import { ONE_FAULT_CAR_NUMBER, THREE_FAULT_CAR_NUMBER } from '@dev/testing/sampleData';
+import {
+  buildInspection,
+  ONE_FAULT_CAR_NUMBER,
+  THREE_FAULT_CAR_NUMBER,
+} from '@dev/testing/sampleData';
 
 import { startInspection } from './support/carLookup';
 import { test } from './support/fixtures';
 import { launchSignedIn, restartApp } from './support/launch';
+import { seedInspection } from './support/seedInspection';
 
 async function waitForCatalogs(page: Page) {
   expect(await page.evaluate(() => window.wheeltapDev.services.sync.refreshAll())).toBe(true);
@@ -77,4 +82,23 @@ test('on a short screen the header collapses as the list scrolls, and comes back
 
   await page.mouse.wheel(0, -400);
   await expect(stationBox).toBeInViewport({ ratio: 1 });
+});
+
+test('on a short screen, a hidden tab that scrolls leaves the header expanded', async ({
+  page,
+  session,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await launchSignedIn(page, session);
+  await seedInspection(page, buildInspection());
+  await page.getByRole('button', { name: '5373 6211' }).click();
+  const lastRow = await page.getByRole('button', { name: 'Delete inspection' }).elementHandle();
+  await page.getByRole('tab', { name: 'Equipment sheet' }).click();
+
+  await lastRow!.evaluate(async (row) => {
+    row.scrollIntoView();
+    await new Promise((resolve) => setTimeout(resolve, 300));
+  });
+
+  await expect(page.getByRole('heading', { name: 'Draft' })).toBeVisible();
 });

@@ -67,7 +67,7 @@ function buildInspectionInProgress() {
     addPhoto(flange!.id, buildPhoto(inspection.id)),
     saveFinding(flange!.id),
     confirmFinding(shelling!),
-    setFindingFields(shelling!.id, { readings: { 'shelling-depth': '12' } }),
+    setFindingFields(shelling!.id, { readings: { 'shelling-depth': '12', 'shelling-length': '' } }),
     addExtraFinding(ladder),
     setFindingFields(ladder.id, { description: 'The second rung is cracked.' }),
     confirmFinding(ladder),
@@ -120,6 +120,16 @@ test('overview: a draft', async ({ page, session }) => {
   await reviewState(page, 'overview-station-picker');
   await page.getByRole('searchbox').fill('Siding 14');
   await reviewState(page, 'overview-station-free-text');
+  await page.getByRole('button', { name: 'Close' }).click();
+
+  await page.evaluate(() => {
+    const { inspections } = window.wheeltapDev.services.repositories;
+    inspections.editInspection = () => Promise.reject(new Error('database or disk is full'));
+  });
+  await page.getByRole('textbox', { name: 'Brake shoe: note' }).fill('Second bogie, both sides');
+  await reviewState(page, 'overview-storage-full');
+  await page.getByRole('button', { name: 'OK', exact: true }).click();
+  await reviewState(page, 'overview-equipment-note-unsaved');
 });
 
 test('overview: an outdated record and its refresh', async ({ page, session }) => {
@@ -138,6 +148,9 @@ test('overview: an outdated record and its refresh', async ({ page, session }) =
   await reviewState(page, 'overview-changes');
   await page.getByRole('button', { name: 'Close' }).click();
   await reviewState(page, 'overview-withdrawn');
+  await page.getByRole('button', { name: 'Refresh car data' }).click();
+  await expect(page.getByRole('alertdialog')).toBeVisible();
+  await reviewState(page, 'overview-unchanged');
 });
 
 test('overview: no faults, no station, and read-only', async ({ page, session }) => {
@@ -182,7 +195,18 @@ test('overview: offline before the first download', async ({ page, session }) =>
 
   const inspection = buildInspection();
   await openInspection(page, inspection);
+  const catalogs = await page.evaluateHandle(
+    () => window.wheeltapDev.services.repositories.catalogs,
+  );
+  await catalogs.evaluate((repository) => {
+    repository.listStations = () => Promise.reject(new Error('disk I/O error'));
+  });
   await page.getByRole('button', { name: /^Station\/depot/ }).click();
+  await reviewState(page, 'overview-station-catalog-error');
+  await catalogs.evaluate((repository) => {
+    repository.listStations = () => Promise.resolve([]);
+  });
+  await page.getByRole('button', { name: 'Try again' }).click();
   await reviewState(page, 'overview-no-station-catalog');
   await page.getByRole('button', { name: 'Close' }).click();
 

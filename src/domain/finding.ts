@@ -1,5 +1,6 @@
 import type { FaultReport, Fix, MeasurementTemplate, Verdict } from '@/shared/api/types';
 
+import { normalizeEnteredText } from './enteredText';
 import { LIMITS } from './limits';
 import { getNormState, parseDecimal, validateReading } from './measurement';
 import type { NormState, ReadingError } from './measurement';
@@ -60,7 +61,7 @@ export function isExtraFault(finding: Pick<Finding, 'report'>): boolean {
 export function validateFinding(finding: Finding): FindingError[] {
   const { draftVerdict, photos } = finding;
   const errors: FindingError[] = [];
-  if (isExtraFault(finding) && finding.description.trim() === '') {
+  if (isExtraFault(finding) && normalizeEnteredText(finding.description) === '') {
     errors.push({ field: 'description', code: 'description_required' });
   }
   for (const template of finding.templates) {
@@ -71,7 +72,11 @@ export function validateFinding(finding: Finding): FindingError[] {
   if (draftVerdict === 'confirmed' && photos.length === 0) {
     errors.push({ field: 'photos', code: 'photo_required' });
   }
-  if (draftVerdict === 'rejected' && photos.length === 0 && finding.text.trim() === '') {
+  if (
+    draftVerdict === 'rejected' &&
+    photos.length === 0 &&
+    normalizeEnteredText(finding.text) === ''
+  ) {
     errors.push({ field: 'photos', code: 'evidence_required' });
   }
   if (photos.length > LIMITS.photoCount) errors.push({ field: 'photos', code: 'too_many_photos' });
@@ -93,4 +98,12 @@ export function parseReadings(finding: Pick<Finding, 'templates' | 'readings'>):
     const value = parseDecimal(finding.readings[template.id] ?? '');
     return value === null ? [] : [{ template, value, normState: getNormState(template, value) }];
   });
+}
+
+/** The reading that summarizes a finding: the first one outside its norm, else the first one. */
+export function findKeyReading(
+  finding: Pick<Finding, 'templates' | 'readings'>,
+): ParsedReading | null {
+  const readings = parseReadings(finding);
+  return readings.find(({ normState }) => normState === 'outside') ?? readings[0] ?? null;
 }

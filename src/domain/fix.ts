@@ -1,5 +1,5 @@
-export const FIX_MAX_AGE_MS = 120_000;
-export const FIX_MAX_ACCURACY_METERS = 100;
+const FIX_MAX_AGE_MS = 120_000;
+const FIX_MAX_ACCURACY_METERS = 100;
 export const FIX_TIMEOUT_MS = 20_000;
 
 /** Receivers report an unknown accuracy as null, 0 or a negative number. */

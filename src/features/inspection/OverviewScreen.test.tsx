@@ -61,6 +61,15 @@ describe('the fault list', () => {
     expect(screen.getByText('Transfer not decided')).toBeVisible();
   });
 
+  test('summarizes several readings by the one outside its norm', async () => {
+    const draft = buildInspection(getSampleCar(THREE_FAULT_CAR_NUMBER));
+    const readings = { 'shelling-depth': '4', 'shelling-length': '64' };
+
+    await openOverview(applyEdits(draft, setFindingFields(draft.findings[1]!.id, { readings })));
+
+    expect(await findButton('107 Tread shelling, Pending, 64 mm')).toBeVisible();
+  });
+
   test('tells two reports of one code apart by their violations', async () => {
     const car = getSampleCar('63815021');
 

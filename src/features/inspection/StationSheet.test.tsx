@@ -70,6 +70,28 @@ test('without a catalog the picker asks for the name', async () => {
   expect(await screen.findByText('No stations on this phone yet')).toBeVisible();
 });
 
+test('free text can be entered while the catalog is loading', async () => {
+  const { services } = await openOverview(inspection);
+  jest.spyOn(services.repositories.catalogs, 'listStations').mockReturnValue(new Promise(() => {}));
+
+  await fireEvent.changeText(await openSheet(), 'Siding 14');
+
+  expect(screen.getByText('Loading…')).toBeVisible();
+  expect(screen.getByRole('button', { name: /Use “Siding 14”/ })).toBeEnabled();
+});
+
+test('a catalog that cannot be read offers a retry', async () => {
+  const { services } = await openOverview(inspection);
+  jest
+    .spyOn(services.repositories.catalogs, 'listStations')
+    .mockRejectedValueOnce(new Error('disk I/O error'));
+
+  await openSheet();
+  await fireEvent.press(await screen.findByRole('button', { name: 'Try again' }));
+
+  expect(await screen.findByText('Suranovo')).toBeVisible();
+});
+
 test('after the phone has moved, distances are still from the start of the inspection', async () => {
   const { device } = await openOverview(inspection);
   await act(() => device.location.setPosition(TOPKI_DEPOT));

@@ -1,4 +1,4 @@
-import { useFocusEffect } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { createContext, use, useCallback, useMemo, useRef, useState } from 'react';
 import type { ScrollViewProps } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
@@ -56,13 +56,15 @@ type TabScrollProps = Pick<ScrollViewProps, 'onScroll' | 'scrollEventThrottle'> 
 export function useTabScrollProps(): TabScrollProps {
   const { spacing } = useAppTheme();
   const { collapsibleHeight, setScrollOffset } = use(HeaderScrollContext);
+  const navigation = useNavigation();
   const offset = useRef(0);
   useFocusEffect(useCallback(() => setScrollOffset(offset.current), [setScrollOffset]));
   return {
     scrollEventThrottle: 16,
     onScroll({ nativeEvent }) {
       offset.current = nativeEvent.contentOffset.y;
-      setScrollOffset(offset.current);
+      // A fling keeps scrolling the previous tab after a tab switch.
+      if (navigation.isFocused()) setScrollOffset(offset.current);
     },
     contentContainerStyle: {
       paddingTop: collapsibleHeight + spacing.md,

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { isEquipmentChanged } from '@/domain/equipment';
-import type { EquipmentRow } from '@/domain/equipment';
+import type { EquipmentRow, EquipmentValues } from '@/domain/equipment';
 import { setEquipmentValues, stepEquipmentQuantity } from '@/domain/inspectionEdits';
 import { Card } from '@/shared/components/Card';
 import { Icon } from '@/shared/components/Icon';
@@ -53,6 +53,10 @@ function LoadedCard({
     .filter(Boolean)
     .join(' · ');
 
+  async function storeValues(values: Partial<EquipmentValues>): Promise<boolean> {
+    return (await editInspection(setEquipmentValues(id, values))) !== null;
+  }
+
   function stepQuantity(step: number): void {
     setIsExpanded(true);
     void editInspection(stepEquipmentQuantity(id, step));
@@ -86,16 +90,12 @@ function LoadedCard({
             itemName={name}
             quantity={row.actualQty}
             onStep={stepQuantity}
-            onChange={(actualQty) => void editInspection(setEquipmentValues(id, { actualQty }))}
+            onChange={(actualQty) => void storeValues({ actualQty })}
           />
         )}
       </View>
       {isExpanded && (
-        <EquipmentDetails
-          row={row}
-          isReadOnly={isReadOnly}
-          onChange={(values) => void editInspection(setEquipmentValues(id, values))}
-        />
+        <EquipmentDetails row={row} isReadOnly={isReadOnly} storeValues={storeValues} />
       )}
     </Card>
   );
@@ -104,7 +104,8 @@ function LoadedCard({
 const useStyles = createStyles(({ spacing, sizes }) => ({
   topRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
   summary: {
-    flexGrow: 1,
+    // Takes the free space of a shared line. A wrapped stepper fills its own line.
+    flexGrow: 1000,
     flexShrink: 1,
     minHeight: sizes.touchTarget,
     justifyContent: 'center',

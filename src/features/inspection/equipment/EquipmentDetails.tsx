@@ -16,22 +16,24 @@ const CONDITIONS = ['ok', 'damaged', 'missing'] as const;
 interface EquipmentDetailsProps {
   row: EquipmentRow;
   isReadOnly: boolean;
-  onChange: (values: Partial<EquipmentValues>) => void;
+  /** Resolves to false when the write fails. */
+  storeValues: (values: Partial<EquipmentValues>) => Promise<boolean>;
 }
 
 export function EquipmentDetails({
   row,
   isReadOnly,
-  onChange,
+  storeValues,
 }: EquipmentDetailsProps): ReactElement {
   const { t } = useTranslation(['inspection', 'common']);
   const styles = useStyles();
   const [note, setNote] = useState(row.note);
+  const [isNoteUnsaved, setIsNoteUnsaved] = useState(false);
   const { name, partNumbers, actualQty, condition } = row.recorded;
 
-  function changeNote(text: string): void {
+  async function changeNote(text: string): Promise<void> {
     setNote(text);
-    onChange({ note: text });
+    setIsNoteUnsaved(!(await storeValues({ note: text })));
   }
 
   return (
@@ -48,7 +50,8 @@ export function EquipmentDetails({
                 key={option}
                 label={t(`common:conditions.${option}`)}
                 isSelected={row.condition === option}
-                onPress={() => onChange({ condition: option })}
+                isCompact
+                onPress={() => void storeValues({ condition: option })}
               />
             ))}
           </View>
@@ -57,7 +60,9 @@ export function EquipmentDetails({
             isLabelHidden
             placeholder={t('equipment.notePlaceholder')}
             value={note}
-            onChangeText={changeNote}
+            onChangeText={(text) => void changeNote(text)}
+            onBlur={() => isNoteUnsaved && void changeNote(note)}
+            error={isNoteUnsaved ? t('equipment.noteUnsaved') : undefined}
             maxLength={LIMITS.equipmentNoteLength}
             returnKeyType="done"
           />

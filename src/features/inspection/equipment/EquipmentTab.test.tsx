@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { setEquipmentValues } from '@/domain/inspectionEdits';
+import { answerDialog } from '@dev/testing/findingEditor';
 import { openOverview } from '@dev/testing/openOverview';
 import { applyEdits, buildInspection, getSampleCar } from '@dev/testing/sampleData';
 import type { SignedInApp } from '@dev/testing/testServices';
@@ -122,4 +123,20 @@ test('a car without equipment says so', async () => {
   await openOverview(buildInspection({ ...getSampleCar(), equipment: [] }), 'Equipment');
 
   expect(await screen.findByText('No equipment sheet')).toBeVisible();
+});
+
+test('a note whose write fails is marked as unsaved until a later write stores it', async () => {
+  const app = await openEquipment();
+  await toggleRow('Brake shoe');
+  const input = screen.getByLabelText('Brake shoe: note');
+  app.device.sql.setWritesFailing(true);
+
+  await fireEvent.changeText(input, 'Second bogie');
+  await answerDialog('Phone storage is full', 'OK');
+  expect(await screen.findByText('This note is not saved yet')).toBeVisible();
+
+  app.device.sql.setWritesFailing(false);
+  await fireEvent(input, 'blur');
+  await waitFor(() => expect(screen.queryByText('This note is not saved yet')).toBeNull());
+  expect(await readRow(app, 'brake-shoe')).toMatchObject({ note: 'Second bogie' });
 });

@@ -56,6 +56,7 @@ export function QuantityStepper({
       <BareTextInput
         aria-label={t('equipment.quantity', { name })}
         inputMode="numeric"
+        returnKeyType="done"
         selectTextOnFocus
         maxFontSizeMultiplier={1.15}
         value={typedText ?? String(quantity)}
@@ -69,6 +70,6 @@ export function QuantityStepper({
 }
 
 const useStyles = createStyles(({ sizes, typography }) => ({
-  stepper: { flexDirection: 'row', width: sizes.touchTarget * 3 },
+  stepper: { flexDirection: 'row', flexGrow: 1, width: sizes.touchTarget * 3 },
   input: { fontFamily: typography.title.fontFamily, fontSize: 20, textAlign: 'center' },
 }));

@@ -23,11 +23,13 @@ export function CachedRecordBanner({
   const { t } = useTranslation(['inspection', 'common']);
   const format = useFormat();
   if (Date.parse(createdAt) - Date.parse(carFetchedAt) <= CURRENT_RECORD_MAX_AGE_MS) return null;
+  // No-break spaces keep the date on one line.
+  const time = format.formatDateTime(carFetchedAt).replaceAll(' ', '\u00A0');
   return (
     <Banner
       tone="blue"
       icon="history"
-      title={t('cachedRecord.title', { time: format.formatDateTime(carFetchedAt) })}
+      title={t('cachedRecord.title', { time })}
       action={{
         label: t(isRefreshing ? 'common:loading' : 'cachedRecord.action'),
         onPress: onRefresh,

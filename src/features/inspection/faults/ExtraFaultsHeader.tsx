@@ -56,7 +56,7 @@ export function ExtraFaultsHeader({
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  // The button's touch target is taller than its label, and takes the place of the list's gaps.
+  // The button's touch target is taller than its label, and replaces the list's gaps.
   besideButton: { marginVertical: -spacing.sm },
   hint: { paddingHorizontal: spacing.xs, paddingBottom: spacing.md },
 }));

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
-import { parseReadings } from '@/domain/finding';
+import { findKeyReading } from '@/domain/finding';
 import type { Finding } from '@/domain/finding';
 import { findRepeatSource } from '@/domain/repeatFault';
 import type { Car } from '@/shared/api/types';
@@ -57,23 +57,25 @@ export function FaultRow({ car, finding, onPress }: FaultRowProps): ReactElement
       <View style={styles.row}>
         <FaultCodeBadge code={faultCode} verdict={verdict} />
         <View style={styles.texts}>
-          <Text variant="label" tone={isWithdrawn ? 'secondary' : 'default'}>
-            {title}
-          </Text>
+          <View style={styles.titleRow}>
+            <Text variant="label" tone={isWithdrawn ? 'secondary' : 'default'} style={styles.title}>
+              {title}
+            </Text>
+            {isVerdictInline && verdictPill}
+          </View>
           {violation ? <Text variant="caption">{violation}</Text> : null}
           <Text variant="caption" tone="secondary">
             {summary}
           </Text>
+          {hasMarks && (
+            <View style={styles.marks}>
+              {!isVerdictInline && verdictPill}
+              {isWithdrawn && <Pill tone="grey" icon="undo" label={t('faults.withdrawn')} />}
+              {repeatLabel && <Pill tone="red" icon="repeat" label={repeatLabel} />}
+            </View>
+          )}
         </View>
-        {isVerdictInline && verdictPill}
       </View>
-      {hasMarks && (
-        <View style={styles.marks}>
-          {!isVerdictInline && verdictPill}
-          {isWithdrawn && <Pill tone="grey" icon="undo" label={t('faults.withdrawn')} />}
-          {repeatLabel && <Pill tone="red" icon="repeat" label={repeatLabel} />}
-        </View>
-      )}
     </Card>
   );
 }
@@ -83,10 +85,9 @@ function useFindingSummary(finding: Finding): string {
   const { t } = useTranslation(['inspection', 'common']);
   const format = useFormat();
   const { photos, voiceNotes, report } = finding;
+  const reading = findKeyReading(finding);
   const evidence = [
-    ...parseReadings(finding).map(
-      ({ template, value }) => `${format.formatDecimal(value)} ${template.unit}`,
-    ),
+    reading !== null && `${format.formatDecimal(reading.value)} ${reading.template.unit}`,
     photos.length > 0 && t('common:photoCount', { count: photos.length }),
     voiceNotes.length > 0 && t('common:voiceNoteCount', { count: voiceNotes.length }),
     finding.text.trim() !== '' && t('faults.comment'),
@@ -99,14 +100,9 @@ function useFindingSummary(finding: Finding): string {
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
-  texts: { flex: 1, gap: 2 },
-  marks: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: 6,
-    // Aligned with the title: the badge's width and the row's gap.
-    marginLeft: 48 + 10,
-    marginTop: -spacing.xs,
-  },
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: 10 },
+  texts: { flex: 1, alignSelf: 'center', gap: 2 },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  title: { flex: 1 },
+  marks: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: spacing.xs },
 }));
