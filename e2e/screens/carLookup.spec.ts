@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import type { Page } from '@playwright/test';
 
+import { FIX_TIMEOUT_MS } from '@/domain/fix';
 import { buildInspection, getSampleCar } from '@dev/testing/sampleData';
 
 import { typeCarNumber } from '../support/carLookup';
@@ -25,7 +26,15 @@ test('car lookup: typing a number', async ({ page, session }) => {
   await expect(page.getByRole('button', { name: /^6243 8718/ })).toBeVisible();
   await reviewState(page, 'carLookup-nearby');
 
-  await typeCarNumber(page, '62438719');
+  await pasteText(page, 'No number here');
+  await reviewState(page, 'carLookup-clipboard');
+
+  await typeCarNumber(page, '62438');
+  await page.getByRole('button', { name: 'Start inspection' }).click();
+  await expect(page.getByRole('alert')).toContainText('8 digits');
+  await reviewState(page, 'carLookup-wrong-length');
+
+  await typeCarNumber(page, '719');
   await expect(page.getByRole('alert')).toContainText('check digit');
   await reviewState(page, 'carLookup-wrong-check-digit');
 
@@ -36,11 +45,19 @@ test('car lookup: typing a number', async ({ page, session }) => {
 });
 
 test('car lookup: failures', async ({ page, session }) => {
+  await page.clock.install();
   await launchSignedIn(page, session);
   await page.getByRole('button', { name: 'New inspection' }).click();
   await lookUpCar(page, '12345674');
   await expect(page.getByText('Car not found')).toBeVisible();
   await reviewState(page, 'carLookup-not-found');
+
+  await page.route('**/cars/24548885', (route) =>
+    route.fulfill({ status: 503, headers: { 'Access-Control-Allow-Origin': '*' } }),
+  );
+  await lookUpCar(page, '24548885');
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await reviewState(page, 'carLookup-server-unavailable');
 
   await page.evaluate(() => window.wheeltapDev.device.network.setConnected(false));
   await lookUpCar(page, '24548885');
@@ -58,6 +75,7 @@ test('car lookup: failures', async ({ page, session }) => {
   await lookUpCar(page, '53736211');
   await expect(page.getByText('Waiting for your location…')).toBeVisible();
   await reviewState(page, 'carLookup-waiting-for-fix');
-  await expect(page.getByText(/^Location unavailable/)).toBeVisible({ timeout: 30_000 });
+  await page.clock.fastForward(FIX_TIMEOUT_MS);
+  await expect(page.getByText(/^Location unavailable/)).toBeVisible();
   await reviewState(page, 'carLookup-no-fix');
 });

@@ -1,19 +1,23 @@
 import { expect } from '@playwright/test';
 import type { Page } from '@playwright/test';
 
+import { FIX_TIMEOUT_MS } from '@/domain/fix';
 import { setFindingFields } from '@/domain/inspectionEdits';
+import { LIMITS } from '@/domain/limits';
+import { formatCarNumber } from '@/shared/utils/textFormats';
 import {
   applyEdits,
   buildInspection,
   completeInspection,
   getSampleCar,
 } from '@dev/testing/sampleData';
-import { addEarlierInspection, addEvidence } from '@dev/testing/sampleEvidence';
+import { addEarlierInspection, addEvidence, addExtraFault } from '@dev/testing/sampleEvidence';
 
 import { openSeededFinding } from '../support/finding';
 import { test } from '../support/fixtures';
 import { launchSignedIn, restartApp } from '../support/launch';
 import { reviewState } from '../support/reviewState';
+import { seedInspection } from '../support/seedInspection';
 
 test.beforeEach(({ page, session }) => launchSignedIn(page, session));
 
@@ -23,7 +27,10 @@ function pressButton(page: Page, name: string) {
 
 async function reviewText(page: Page, text: string, stateName: string) {
   const element = page.getByText(text).filter({ visible: true }).first();
-  await element.evaluate((node) => node.scrollIntoView({ block: 'center' }));
+  await element.evaluate((node) => {
+    // Centering a sheet's row would scroll the whole window.
+    if (!node.closest('[role=dialog]')) node.scrollIntoView({ block: 'center' });
+  });
   await reviewState(page, stateName);
 }
 
@@ -34,6 +41,11 @@ test('finding editor and voice notes', async ({ page }) => {
   await reviewText(page, 'Choose Confirm or Reject', 'finding-no-verdict');
   await page.getByRole('radio', { name: 'Confirm' }).click();
   await reviewText(page, 'Enter this measurement', 'finding-errors');
+
+  await page.getByRole('textbox', { name: 'Flange thickness' }).fill('275');
+  await page.getByRole('radio', { name: 'Reject' }).click();
+  await reviewText(page, 'Add a photo or', 'finding-out-of-range-no-evidence');
+  await page.getByRole('radio', { name: 'Confirm' }).click();
 
   await page.getByRole('textbox', { name: 'Flange thickness' }).fill('27.5');
   await pressButton(page, 'Record voice note');
@@ -67,6 +79,9 @@ test('a filled finding and the photo viewer', async ({ page }) => {
   await page.getByRole('textbox', { name: 'Comment' }).fill('Measured at three points.');
   await page.getByRole('radio', { name: 'Reject' }).click();
   await reviewState(page, 'finding-filled');
+  await pressButton(page, 'Delete voice note 1');
+  await reviewText(page, 'Delete this voice note?', 'finding-delete-voice-note');
+  await pressButton(page, 'Cancel');
   await pressButton(page, 'Photo 1 of 2');
   await reviewText(page, 'UTC', 'viewer-photo');
   await pressButton(page, 'Delete photo');
@@ -93,6 +108,8 @@ test('a withdrawn repeat fault with a signed reading, and an extra fault', async
   await page.getByRole('button', { name: 'Tread shelling' }).click();
   await pressButton(page, 'Save fault');
   await reviewText(page, 'Describe the fault', 'extra-fault-errors');
+  await pressButton(page, 'Delete fault');
+  await reviewText(page, 'Delete this fault?', 'extra-fault-delete');
 });
 
 test('a sent finding whose full-size files are gone', async ({ page }) => {
@@ -119,6 +136,17 @@ test('a finding at its limits', async ({ page }) => {
   await reviewText(page, 'voice notes is the limit', 'finding-voice-limit');
 });
 
+test('an inspection at the fault limit', async ({ page }) => {
+  let inspection = buildInspection();
+  while (inspection.findings.length < LIMITS.findingCount) {
+    inspection = addExtraFault(inspection, '567');
+  }
+  await seedInspection(page, inspection);
+  await page.getByRole('button', { name: formatCarNumber(inspection.car.number) }).click();
+  await pressButton(page, 'Add fault');
+  await reviewText(page, 'at most 100 faults', 'extra-fault-limit');
+});
+
 test('playback, a lost recording and a missing catalog', async ({ page }) => {
   await openSeededFinding(page, addEvidence(buildInspection(), 0, 2));
   await page.evaluate(() => {
@@ -143,13 +171,20 @@ test('playback, a lost recording and a missing catalog', async ({ page }) => {
 
   await pressButton(page, 'Back');
   await page.evaluate(() => {
-    window.wheeltapDev.services.repositories.catalogs.listFaultCodes = () => Promise.resolve([]);
+    const { catalogs } = window.wheeltapDev.services.repositories;
+    catalogs.listFaultCodes = () => Promise.reject(new Error('disk I/O error'));
   });
   await pressButton(page, 'Add fault');
+  await reviewText(page, 'Try again', 'extra-fault-catalog-error');
+  await page.evaluate(() => {
+    window.wheeltapDev.services.repositories.catalogs.listFaultCodes = () => Promise.resolve([]);
+  });
+  await pressButton(page, 'Try again');
   await reviewText(page, 'The fault catalog isn’t', 'extra-fault-no-catalog');
 });
 
 test('camera', async ({ page }) => {
+  await page.clock.install();
   const device = await page.evaluateHandle(() => window.wheeltapDev.device);
   await openSeededFinding(page, buildInspection());
   await device.evaluate(({ camera }) => camera.setNextOutcome('failure'));
@@ -170,6 +205,7 @@ test('camera', async ({ page }) => {
   });
   await pressButton(page, 'Retry');
   await reviewText(page, 'Finding your location', 'camera-locating');
+  await page.clock.fastForward(FIX_TIMEOUT_MS);
   await reviewText(page, 'Location unavailable', 'camera-no-fix');
 
   await device.evaluate(({ images, location }) => {
@@ -179,7 +215,18 @@ test('camera', async ({ page }) => {
   await pressButton(page, 'Retry');
   await pressButton(page, 'OK');
   await reviewText(page, 'Photo not saved yet', 'camera-unsaved');
+  await pressButton(page, 'Discard photo');
+  await reviewText(page, 'Discard this photo?', 'camera-discard');
+  await pressButton(page, 'Cancel');
+  await pressButton(page, 'Back');
+  await reviewText(page, 'Save again', 'finding-photo-unsaved');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Add photo');
+  await reviewText(page, 'An earlier photo', 'camera-other-unsaved');
   await device.evaluate(({ images }) => images.setFailing(false));
+  await pressButton(page, 'Back');
+  await page.getByRole('button', { name: 'Thin flange' }).click();
+  await pressButton(page, 'Add photo');
   await pressButton(page, 'Save again');
   await reviewText(page, 'Photo 1 of 10 saved', 'camera-saved');
 

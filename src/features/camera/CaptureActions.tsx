@@ -84,6 +84,7 @@ function UnsavedPhotoActions(): ReactElement {
       tone: 'red',
       icon: 'trash-can-outline',
       title: t('unsaved.discardTitle'),
+      message: t('unsaved.discardMessage'),
       confirmLabel: t('unsaved.discard'),
       isDestructive: true,
     });

@@ -58,7 +58,8 @@ export function ZoomablePhoto({ photo, containerSize, onSwipe }: ZoomablePhotoPr
         // A bitmap downscaled to the view would blur when zoomed.
         allowDownscaling={false}
         onLoad={({ source }) => setAspectRatio(source.width / source.height)}
-        style={fitContainer(aspectRatio, containerSize)}
+        // The zoom view around the image handles every pointer.
+        style={[fitContainer(aspectRatio, containerSize), { pointerEvents: 'none' }]}
       />
     </ResumableZoom>
   );

@@ -130,7 +130,7 @@ describe('nearby cars', () => {
     await typeDigits('6243');
 
     expect(await screen.findByRole('button', { name: NEARBY_ROW_NAME })).toHaveTextContent(
-      /Gondola · Taiga depot · 102, 107, 540.*Saved.*Just now/,
+      /Saved.*Gondola · Taiga depot · 102, 107, 540.*Just now/,
     );
   });
 

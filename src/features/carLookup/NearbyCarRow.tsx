@@ -21,11 +21,12 @@ export function NearbyCarRow({ car, onPress }: NearbyCarRowProps): ReactElement 
   const format = useFormat();
   const styles = useStyles();
   const { fetchedAt, distanceMeters } = car;
-  const faultCodes = car.faults.map(({ code }) => code).join(', ') || t('nearby.noFaults');
+  // No-break spaces keep the codes on one line.
+  const faultCodes = car.faults.map(({ code }) => code).join(',\u00A0') || t('nearby.noFaults');
   return (
     <Card padding="compact" onPress={onPress} style={styles.card}>
-      <View style={styles.texts}>
-        <View style={styles.titleRow}>
+      <View style={styles.row}>
+        <View style={styles.title}>
           <Text variant="heading" weight="bold">
             {format.formatCarNumber(car.number)}
           </Text>
@@ -35,12 +36,12 @@ export function NearbyCarRow({ car, onPress }: NearbyCarRowProps): ReactElement 
             </Text>
           )}
         </View>
-        <Text variant="caption" tone="secondary">
-          {[format.formatCarType(car.type), car.stationName, faultCodes].join(' · ')}
-        </Text>
-      </View>
-      <View style={styles.age}>
         <Pill tone="green" icon="download" label={t('nearby.saved')} />
+      </View>
+      <View style={styles.details}>
+        <Text variant="caption" tone="secondary" style={styles.summary}>
+          {[format.formatCarType(car.type), car.stationName, faultCodes].join('\u00A0· ')}
+        </Text>
         <Text variant="caption" tone="secondary">
           {format.formatRelativeTime(fetchedAt)}
         </Text>
@@ -50,18 +51,15 @@ export function NearbyCarRow({ car, onPress }: NearbyCarRowProps): ReactElement 
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    marginBottom: spacing.sm,
-    paddingLeft: spacing.lg,
-  },
-  texts: { flex: 1, gap: 2 },
-  titleRow: {
+  card: { gap: 2, marginBottom: spacing.sm, paddingLeft: spacing.lg },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  details: { flexDirection: 'row', gap: spacing.sm, paddingRight: spacing.xs },
+  summary: { flex: 1 },
+  title: {
+    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',
     columnGap: spacing.sm,
   },
-  age: { alignItems: 'center', gap: 2 },
 }));

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Text } from '@/shared/components/Text';
 
-/** Takes the place of a multiline field, which does not scroll on Android while it is disabled. */
+/** Replaces a multiline field, which does not scroll on Android while it is disabled. */
 export function ReadOnlyText({ label, text }: { label: string; text: string }): ReactElement {
   const { t } = useTranslation('finding');
   const isBlank = text.trim() === '';

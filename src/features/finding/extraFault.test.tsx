@@ -5,10 +5,10 @@ import {
   answerDialog,
   installFakeTimers,
   openEditor,
-  pressButton,
   readFinding,
   typeText,
 } from '@dev/testing/findingEditor';
+import { pressButton } from '@dev/testing/interactions';
 import { renderMainScreens } from '@dev/testing/renderMainScreens';
 import { buildInspection } from '@dev/testing/sampleData';
 import { addEvidence, addExtraFault } from '@dev/testing/sampleEvidence';
@@ -69,6 +69,27 @@ describe('the catalog', () => {
     });
 
     expect(await screen.findByText('The fault catalog isn’t on this phone yet')).toBeOnTheScreen();
+  });
+
+  test('a catalog that is still loading says so', async () => {
+    await openCatalog(buildInspection(), ({ services }) => {
+      jest
+        .spyOn(services.repositories.catalogs, 'listFaultCodes')
+        .mockReturnValue(new Promise(() => {}));
+    });
+
+    expect(await screen.findByText('Loading…')).toBeOnTheScreen();
+  });
+
+  test('a catalog that cannot be read offers a retry', async () => {
+    await openCatalog(buildInspection(), ({ services }) => {
+      jest
+        .spyOn(services.repositories.catalogs, 'listFaultCodes')
+        .mockRejectedValueOnce(new Error('disk I/O error'));
+    });
+    await pressButton('Try again');
+
+    expect(await screen.findByText('Tread shelling')).toBeOnTheScreen();
   });
 
   test('an inspection at the fault limit takes no more', async () => {

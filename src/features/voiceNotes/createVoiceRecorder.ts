@@ -32,7 +32,7 @@ interface RecorderOwner {
   findingId: string;
 }
 
-interface Take extends RecordedAudio {
+interface VoiceNoteAudio extends RecordedAudio {
   id: string;
 }
 
@@ -45,7 +45,7 @@ export function createVoiceRecorder(
   const { audio, crypto, files, haptics } = services.device;
   const store = createStore<RecorderState>(() => IDLE_STATE);
   let recording: Recording | null = null;
-  let unsavedTake: Take | null = null;
+  let unsavedAudio: VoiceNoteAudio | null = null;
   let isStopRequested = false;
   /** Settles when the phase is `idle` or `unsaved` again. */
   let activeTask = Promise.resolve();
@@ -56,17 +56,18 @@ export function createVoiceRecorder(
     if (failure) void showRecordingFailure(services, failure);
   }
 
-  async function saveTake(take: Take): Promise<void> {
+  async function saveAudio(recorded: VoiceNoteAudio): Promise<void> {
     store.setState({ phase: 'saving' });
-    const path = getVoiceNotePath(inspectionId, take.id);
-    const durationSec = Math.min(Math.ceil(take.durationSec), LIMITS.voiceNoteDurationSec);
+    const path = getVoiceNotePath(inspectionId, recorded.id);
+    const durationSec = Math.min(Math.ceil(recorded.durationSec), LIMITS.voiceNoteDurationSec);
     try {
       // An earlier attempt may have moved the file and failed on the record.
-      if (files.getSizeBytes(path) === null) await files.moveToDocuments(take.temporaryUri, path);
-      const edit = addVoiceNote(findingId, { id: take.id, path, durationSec });
+      if (files.getSizeBytes(path) === null)
+        await files.moveToDocuments(recorded.temporaryUri, path);
+      const edit = addVoiceNote(findingId, { id: recorded.id, path, durationSec });
       await services.repositories.inspections.editInspection(inspectionId, edit);
     } catch (error) {
-      unsavedTake = take;
+      unsavedAudio = recorded;
       store.setState({ phase: 'unsaved' });
       return showWriteFailure(services, error);
     }
@@ -74,7 +75,7 @@ export function createVoiceRecorder(
     await endAttempt(null);
   }
 
-  async function recordTake(): Promise<Take | null> {
+  async function recordAudio(): Promise<VoiceNoteAudio | null> {
     try {
       recording = await audio.startRecording(LIMITS.voiceNoteDurationSec, store.setState);
       store.setState({ phase: 'recording' });
@@ -98,15 +99,15 @@ export function createVoiceRecorder(
       store.setState(IDLE_STATE);
       return showWriteFailure(services, error);
     }
-    const take = await recordTake();
-    return take ? saveTake(take) : endAttempt('recordingFailed');
+    const recorded = await recordAudio();
+    return recorded ? saveAudio(recorded) : endAttempt('recordingFailed');
   }
 
   async function stopRecording(): Promise<boolean> {
     isStopRequested = true;
     recording?.stop();
     await activeTask;
-    return unsavedTake === null;
+    return unsavedAudio === null;
   }
 
   return {
@@ -121,9 +122,9 @@ export function createVoiceRecorder(
     },
 
     finishRecording() {
-      if (unsavedTake) {
-        activeTask = saveTake(unsavedTake);
-        unsavedTake = null;
+      if (unsavedAudio) {
+        activeTask = saveAudio(unsavedAudio);
+        unsavedAudio = null;
       }
       return stopRecording();
     },
