@@ -40,6 +40,38 @@ test('sign-in', async ({ page }) => {
   await reviewWhenShown(page, 'Incorrect code', 'sign-in-wrong-code');
 });
 
+test('sign-in refusals', async ({ page }) => {
+  async function refuseRequests(path: string, status: number, code: string, retryAfter = '') {
+    const headers = {
+      'Access-Control-Allow-Origin': '*',
+      'Access-Control-Expose-Headers': 'Retry-After',
+      'Retry-After': retryAfter,
+    };
+    await page.route(`**/auth/sms/${path}`, (route) =>
+      route.fulfill({ status, headers, json: { code, text: code } }),
+    );
+  }
+  await launchApp(page);
+
+  for (const [status, code, retryAfter, text, name] of [
+    [422, 'invalid_phone', '', 'not a valid phone number', 'sign-in-invalid-phone'],
+    [503, 'sms_unavailable', '', 'SMS can’t be sent', 'sign-in-sms-unavailable'],
+    [500, 'internal_error', '', 'server is not responding', 'sign-in-server-unavailable'],
+    [429, 'too_many_attempts', '600', 'Too many attempts', 'sign-in-too-many-attempts'],
+  ] as const) {
+    await refuseRequests('request', status, code, retryAfter);
+    await submitPhone(page, '+7 999 000 00 01');
+    await reviewWhenShown(page, text, name);
+  }
+
+  await pressButton(page, 'I have a code');
+  await pressButton(page, 'Sign in');
+  await reviewWhenShown(page, 'Enter all 6 digits', 'sign-in-incomplete-code');
+  await refuseRequests('verify', 400, 'expired');
+  await page.getByLabel('Code from SMS').fill('481207');
+  await reviewWhenShown(page, 'Code expired', 'sign-in-code-expired');
+});
+
 test('PIN set-up and release notes', async ({ page, session }) => {
   await launchApp(page);
   await page.evaluate((value) => window.wheeltapDev.services.access.signIn(value), session);
@@ -89,6 +121,25 @@ test('location gate', async ({ page, session }) => {
     await reviewWhenShown(page, text, name);
   }
   await reviewWhenShown(page, 'Location unavailable', 'gate-timed-out');
+});
+
+test('location gate with directions, as on iOS', async ({ page, session }) => {
+  await launchSignedIn(page, session, {
+    location: { access: 'servicesOff', canOpenServicesSwitch: false },
+  });
+  await reviewWhenShown(page, 'Location Services', 'gate-services-off-directions');
+});
+
+test('release notes that load slowly and are missing', async ({ page, session }) => {
+  const response = Promise.withResolvers<void>();
+  await page.route('**/release-notes?*', (route) => response.promise.then(() => route.continue()));
+  await launchSignedIn(page, session, { appInfo: { version: '0.9.0' } });
+  await pressButton(page, 'Profile');
+
+  await pressButton(page, 'What’s new');
+  await reviewWhenShown(page, 'Loading', 'profile-release-notes-loading');
+  response.resolve();
+  await reviewWhenShown(page, 'There are no notes', 'profile-release-notes-empty');
 });
 
 test('Profile', async ({ page, session }) => {
@@ -154,4 +205,20 @@ test('start-up failures', async ({ page }) => {
   await page.evaluate(() => window.wheeltapDev.device.sql.execute('PRAGMA user_version = 999'));
   await pressButton(page, 'Try again');
   await reviewWhenShown(page, 'Couldn’t open your inspections', 'startup-database');
+});
+
+test('a render error', async ({ page, session }) => {
+  await launchSignedIn(page, session);
+  await pressButton(page, 'Profile');
+  await page.evaluate(() => {
+    // React logs every error that a boundary catches.
+    console.error = () => undefined;
+    window.wheeltapDev.device.files.getFreeBytes = () => {
+      throw new Error('getFreeBytes failed');
+    };
+  });
+
+  await pressButton(page, 'Offline data');
+
+  await reviewWhenShown(page, 'Something went wrong', 'crash');
 });

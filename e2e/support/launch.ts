@@ -4,6 +4,8 @@ import type { Page } from '@playwright/test';
 import type { UserSession } from '@/store/sessionStore';
 import type { FakeDeviceSettings } from '@dev/gateways/FakeDeviceState';
 
+import { recordTranslations } from './dialogTranslation';
+
 export const PIN = '1234';
 
 const STARTUP_TIMEOUT_MS = 120_000;
@@ -14,6 +16,7 @@ async function waitForStartup(page: Page) {
     null,
     { timeout: STARTUP_TIMEOUT_MS },
   );
+  await recordTranslations(page);
 }
 
 export async function typePin(page: Page, pin: string) {

@@ -2,6 +2,8 @@ import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 import type { Page } from '@playwright/test';
 
+import { translateDialogs } from './dialogTranslation';
+
 const OUTPUT_DIRECTORY = 'screenshots';
 const MIN_TARGET_SIZE = 48;
 const STABLE_FRAME_COUNT = 15;
@@ -25,17 +27,18 @@ const AXE_RULES = [
 ];
 
 async function applySettings(page: Page, appearance: 'light' | 'dark', language: 'en' | 'ru') {
-  await page.evaluate(
-    async (settings) => {
-      window.wheeltapDev.services.settings.setState(settings);
-      await new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
-      // Paper's touchables fade their background color on the web.
-      for (const animation of document.getAnimations()) {
-        if (animation instanceof CSSTransition) animation.finish();
-      }
-    },
-    { appearance, language },
-  );
+  await page.evaluate((settings) => window.wheeltapDev.services.settings.setState(settings), {
+    appearance,
+    language,
+  });
+  await translateDialogs(page);
+  await page.evaluate(async () => {
+    await new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
+    // Paper's touchables fade their background color on the web.
+    for (const animation of document.getAnimations()) {
+      if (animation instanceof CSSTransition) animation.finish();
+    }
+  });
 }
 
 /** Waits until no sheet or dialog has moved or faded for `STABLE_FRAME_COUNT` frames. */
