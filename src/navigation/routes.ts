@@ -28,7 +28,6 @@ export type ScreenProps<Name extends keyof RootStackParams> = NativeStackScreenP
 >;
 
 declare global {
-  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation reads its route types here.
   namespace ReactNavigation {
     // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Declaration merging needs an interface.
     interface RootParamList extends RootStackParams {}

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { z } from 'zod/v3';
 
 import { formatPhoneNumber } from '@/domain/phoneNumber';
@@ -18,6 +18,8 @@ import { SignInErrorBanner } from './SignInErrorBanner';
 import type { CodeRequest, SignIn } from './useSignIn';
 
 const CODE_LENGTH = 6;
+/** With less room than this beside it, "Change" wraps under the phone number. */
+const PHONE_NUMBER_WIDTH = 140;
 
 const codeSchema = z.object({ code: z.string().length(CODE_LENGTH) });
 
@@ -32,6 +34,7 @@ export function CodeForm({
 }: CodeFormProps): ReactElement {
   const { t } = useTranslation(['auth', 'common']);
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const { haptics } = useServices().device;
   const { control, handleSubmit, clearErrors } = useForm({
     resolver: zodResolver(codeSchema),
@@ -60,7 +63,7 @@ export function CodeForm({
   return (
     <>
       <View style={styles.recipient}>
-        <Text tone="secondary" style={styles.recipientText}>
+        <Text tone="secondary" style={{ flexGrow: 1, flexBasis: PHONE_NUMBER_WIDTH * fontScale }}>
           {t('code.sentTo', { phone: formatPhoneNumber(phone) })}
         </Text>
         <Button
@@ -103,10 +106,11 @@ export function CodeForm({
 const useStyles = createStyles(({ spacing }) => ({
   recipient: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     marginVertical: -spacing.sm,
     marginRight: -spacing.sm,
   },
-  recipientText: { flex: 1 },
   resend: { marginTop: -spacing.sm, marginBottom: -spacing.md, marginHorizontal: -spacing.sm },
 }));

@@ -20,6 +20,11 @@ function createPhoneSchema(region: CountryCode) {
   return z.object({ phone: phone.pipe(z.string()) });
 }
 
+/** A real number as the placeholder would look like an entered value. */
+function maskNationalDigits(formattedNumber: string): string {
+  return formattedNumber.replace(/\s\d+/g, (group) => group.replace(/\d/g, '0'));
+}
+
 interface PhoneFormProps {
   signIn: SignIn;
   /** E.164. */
@@ -54,7 +59,7 @@ export function PhoneForm({ signIn, initialPhone }: PhoneFormProps): ReactElemen
     <>
       <TextField
         label={t('phone.label')}
-        placeholder={exampleNumber}
+        placeholder={maskNationalDigits(exampleNumber)}
         value={field.value}
         onChangeText={handleChange}
         onSubmitEditing={submit}

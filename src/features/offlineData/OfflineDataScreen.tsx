@@ -28,6 +28,22 @@ export function OfflineDataScreen({ navigation }: ScreenProps<'OfflineData'>): R
   const isOffline = useIsOffline();
   const { refresh, isRefreshing } = useRefreshOfflineData();
   const freeBytes = device.files.getFreeBytes();
+  const { carCount, stationCount, faultCodeCount, carsUpdatedAt } = catalogs;
+  const rows = [
+    { icon: 'train-car-gondola', title: t('cars'), count: carCount, updatedAt: carsUpdatedAt },
+    {
+      icon: 'map-marker-outline',
+      title: t('stations'),
+      count: stationCount,
+      updatedAt: catalogs.updatedAt,
+    },
+    {
+      icon: 'alert-circle-outline',
+      title: t('faultCodes'),
+      count: faultCodeCount,
+      updatedAt: catalogs.updatedAt,
+    },
+  ] as const;
 
   function describeUpdate(updatedAt: string | null): string {
     return updatedAt === null
@@ -42,27 +58,16 @@ export function OfflineDataScreen({ navigation }: ScreenProps<'OfflineData'>): R
         {isOffline && <Banner tone="amber" icon="cloud-off-outline" title={t('offline')} />}
         {catalogs.isRefreshing && <DownloadProgress />}
         <Card padding="rows">
-          <ListRow
-            icon="train-car-gondola"
-            iconTone="green"
-            title={t('cars')}
-            value={String(catalogs.carCount)}
-            description={describeUpdate(catalogs.carsUpdatedAt)}
-          />
-          <ListRow
-            icon="map-marker-outline"
-            iconTone="green"
-            title={t('stations')}
-            value={String(catalogs.stationCount)}
-            description={describeUpdate(catalogs.updatedAt)}
-          />
-          <ListRow
-            icon="alert-circle-outline"
-            iconTone="green"
-            title={t('faultCodes')}
-            value={String(catalogs.faultCodeCount)}
-            description={describeUpdate(catalogs.updatedAt)}
-          />
+          {rows.map(({ icon, title, count, updatedAt }) => (
+            <ListRow
+              key={title}
+              icon={icon}
+              iconTone="green"
+              title={title}
+              description={describeUpdate(updatedAt)}
+              right={<Text variant="label">{count}</Text>}
+            />
+          ))}
         </Card>
         <Card>
           <InfoRow label={t('size')} value={format.formatBytes(catalogs.sizeBytes)} />

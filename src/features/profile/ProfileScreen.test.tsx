@@ -74,3 +74,11 @@ test('sign-out asks first, then deletes the token', async () => {
   expect(screen.getByRole('status')).toHaveTextContent(/You have signed out/);
   expect(device.state.secureStore.items.session).toBeUndefined();
 });
+
+test('a screen reader cannot reach the screen under a dialog', async () => {
+  await openProfile();
+
+  await pressButtonAndSettle('Sign out');
+
+  expect(screen.queryByText(/Employee ID/)).toBeNull();
+});

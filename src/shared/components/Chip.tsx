@@ -43,18 +43,18 @@ export function Chip({
   );
 }
 
-const useStyles = createStyles(({ colors, radii, sizes }) => ({
+const useStyles = createStyles(({ colors, spacing, radii, sizes }) => ({
   chip: {
     minHeight: sizes.touchTarget,
     minWidth: sizes.button,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: 14,
+    paddingHorizontal: spacing.md,
     borderRadius: radii.round,
     borderWidth: 1,
     borderColor: colors.divider,
     backgroundColor: colors.surface,
   },
-  compact: { flexGrow: 1, paddingHorizontal: 8 },
+  compact: { flexGrow: 1, paddingHorizontal: spacing.sm },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
 }));

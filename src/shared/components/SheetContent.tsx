@@ -9,7 +9,12 @@ export function SheetContent({ children }: { children: ReactNode }): ReactElemen
   return (
     <BottomSheetScrollView
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ gap: 10, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg }}
+      contentContainerStyle={{
+        flexGrow: 1,
+        gap: 10,
+        paddingHorizontal: spacing.lg,
+        paddingBottom: spacing.lg,
+      }}
     >
       {children}
     </BottomSheetScrollView>

@@ -1,9 +1,6 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
-import {
-  Text as NativeText,
-  type TextProps as NativeTextProps,
-  type TextStyle,
-} from 'react-native';
+import type { TextProps as NativeTextProps, TextStyle } from 'react-native';
+import { Text as PaperText } from 'react-native-paper';
 
 import type { AppTheme } from '../theme/themes';
 import { useAppTheme } from '../theme/useAppTheme';
@@ -29,6 +26,7 @@ export function Text({
   weight,
   align,
   style,
+  children,
   ...textProps
 }: TextProps): ReactElement {
   const { typography, fontFamilies } = useAppTheme();
@@ -39,7 +37,11 @@ export function Text({
     color,
     textAlign: align,
     // Inter's tabular figures also stretch the hyphen to the width of a digit.
-    fontVariant: [hasHyphen(textProps.children) ? 'proportional-nums' : 'tabular-nums'],
+    fontVariant: [hasHyphen(children) ? 'proportional-nums' : 'tabular-nums'],
   };
-  return <NativeText {...textProps} style={[baseStyle, style]} />;
+  return (
+    <PaperText {...textProps} style={[baseStyle, style]}>
+      {children}
+    </PaperText>
+  );
 }

@@ -29,11 +29,11 @@ describe('on an engine without Intl.PluralRules', () => {
   });
 
   test.each([
-    [1, '1 аудиозапись'],
-    [2, '2 аудиозаписи'],
-    [5, '5 аудиозаписей'],
-    [11, '11 аудиозаписей'],
-    [21, '21 аудиозапись'],
+    [1, '1 голосовая заметка'],
+    [2, '2 голосовые заметки'],
+    [5, '5 голосовых заметок'],
+    [11, '11 голосовых заметок'],
+    [21, '21 голосовая заметка'],
   ])('a count of %i takes its Russian plural form', (count, expected) => {
     const reloadedModule = jest.requireActual<{ createI18n: typeof createI18n }>('./createI18n');
 
