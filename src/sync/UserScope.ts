@@ -4,7 +4,7 @@ import type { Unsubscribe } from '@/device/types';
 import type { SessionState } from '@/store/sessionStore';
 
 /**
- * One user's stay in the app. `signal` aborts in the same tick as the user changes, so a request
+ * The lifetime of one user's sign-in. `signal` aborts in the same tick as the user changes, so a request
  * that carries it is never sent with another user's token.
  */
 export interface UserScope {

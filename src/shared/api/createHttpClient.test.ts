@@ -1,6 +1,6 @@
 import { InMemoryApi } from '@dev/api/InMemoryApi';
+import { advanceTime } from '@dev/testing/interactions';
 import { ONE_FAULT_CAR_NUMBER } from '@dev/testing/sampleData';
-import { advanceTime } from '@dev/testing/fakeTimerHelpers';
 import { CAPTIVE_PORTAL_PAGE } from '@dev/testing/sendHelpers';
 import { SAMPLE_PHONE } from '@dev/testing/testServices';
 
@@ -8,13 +8,13 @@ import { ApiError, TransportError } from './ApiError';
 import { fetchCar } from './carApi';
 import { createHttpClient } from './createHttpClient';
 
-function createClient() {
+function createClient(wrapAdapter = (adapter) => adapter) {
   const api = new InMemoryApi();
   const state = { accessToken: api.createSession(SAMPLE_PHONE).accessToken };
   const onUnauthorized = jest.fn();
   const http = createHttpClient({
     apiUrl: 'https://api.example.com',
-    adapter: api.adapter,
+    adapter: wrapAdapter(api.adapter),
     getAccessToken: () => state.accessToken,
     getLanguage: () => 'ru',
     onUnauthorized,
@@ -99,6 +99,34 @@ test('a request without a response is a transport error after 20 s', async () =>
   await advanceTime(20_000);
 
   expect(await request).toBeInstanceOf(TransportError);
+});
+
+test('a request ends after 20 s also when the adapter never times out', async () => {
+  jest.useFakeTimers();
+  const { api, requestCar } = createClient(
+    (adapter) => (config) => adapter({ ...config, timeout: 0 }),
+  );
+  api.interceptRequests(() => 'hang');
+  const onSettled = jest.fn();
+
+  void requestCar().then(onSettled);
+  await advanceTime(19_999);
+  expect(onSettled).not.toHaveBeenCalled();
+  await advanceTime(1);
+
+  expect(onSettled).toHaveBeenCalledWith(expect.any(TransportError));
+});
+
+test('aborting the signal ends a request in flight', async () => {
+  jest.useFakeTimers();
+  const { api, http } = createClient();
+  api.interceptRequests(() => 'hang');
+  const controller = new AbortController();
+  const request = http.get('/stations', { signal: controller.signal });
+
+  controller.abort();
+
+  await expect(request).rejects.toBeInstanceOf(TransportError);
 });
 
 test('reports a 401 for the current token', async () => {

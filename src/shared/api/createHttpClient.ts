@@ -1,8 +1,9 @@
-import { create, isAxiosError } from 'axios';
+import { create, getAdapter, isAxiosError } from 'axios';
 import type { AxiosInstance, AxiosRequestConfig, AxiosResponse } from 'axios';
 
 import { ApiError, TransportError } from './ApiError';
 import type { ApiErrorBody } from './types';
+import { withTotalTimeout } from './withTotalTimeout';
 
 export const REQUEST_TIMEOUT_MS = 20_000;
 
@@ -29,7 +30,7 @@ function isErrorBody(data: unknown): data is ApiErrorBody {
 export function createHttpClient(options: HttpClientOptions): AxiosInstance {
   const client = create({
     baseURL: options.apiUrl,
-    adapter: options.adapter,
+    adapter: withTotalTimeout(getAdapter(options.adapter)),
     timeout: REQUEST_TIMEOUT_MS,
   });
 

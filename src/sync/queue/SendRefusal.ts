@@ -11,7 +11,7 @@ export class SendRefusal extends Error {
   }
 }
 
-/** Returns a `SendRefusal` for a final error, and `error` itself for one that a retry can cure. */
+/** Returns a `SendRefusal` for a final error, and `error` itself for a retryable one. */
 export function classifyError(error: unknown, mediaId: string | null): unknown {
   if (
     error instanceof ApiError &&

@@ -120,7 +120,7 @@ export function createSendQueue(
 
   async function startRetryCycles(ids: string[]): Promise<void> {
     if (ids.length === 0) return;
-    // The attempts are worth making even when the write fails.
+    // The attempts run even when the write fails.
     await sendQueue.storeRetryState(ids, NEW_RETRY_CYCLE).catch(() => undefined);
     ids.forEach(publishProgress);
     ids.forEach(markDue);

@@ -28,7 +28,7 @@ export function createUploader(
   let timer: ReturnType<typeof setTimeout> | undefined;
   let isInForeground = true;
 
-  // Timers pause in the background while the transfer can go on, so an overdue one proves nothing.
+  // Timers pause in the background while the transfer can go on, so an overdue timer does not mean a stall.
   function restartTimer(): void {
     clearTimeout(timer);
     if (upload && isInForeground)
