@@ -1,10 +1,24 @@
 import { expect } from '@playwright/test';
 
+import {
+  setEquipmentValues,
+  setFindingFields,
+  setStation,
+  setSummary,
+} from '@/domain/inspectionEdits';
+import { LIMITS } from '@/domain/limits';
 import { getPositionNorthOfDepot } from '@dev/gateways/positions';
+import { applyEdits } from '@dev/testing/sampleData';
 import { buildConfirmedInspection, buildDetailedInspection } from '@dev/testing/sampleInspections';
 
 import { startInspection } from './support/carLookup';
-import { chooseOption, openSeededInspection, tapButton, waitForDelivery } from './support/decision';
+import {
+  chooseOption,
+  decideAndSend,
+  openSeededInspection,
+  tapButton,
+  waitForDelivery,
+} from './support/decision';
 import { test } from './support/fixtures';
 import { launchSignedIn } from './support/launch';
 
@@ -105,4 +119,38 @@ test('two acknowledged contradictions reach accounting', async ({ page, session 
     newRepairType: 'capital',
     acknowledgedContradictions: ['rejectedWithFaults', 'rejectedWithRepairChange'],
   });
+});
+
+test('text with a NUL and a cut emoji at each length limit, and a long decimal, reach accounting', async ({
+  page,
+  session,
+}) => {
+  const buildExpectedText = (limit: number) => '🚃'.repeat(limit / 2 - 1);
+  const buildPastedText = (limit: number) => `\0${buildExpectedText(limit)}🚃`.slice(0, limit);
+  const confirmed = buildConfirmedInspection(`23,5${'0'.repeat(400)}1`);
+  const inspection = applyEdits(
+    confirmed,
+    setFindingFields(confirmed.findings[0]!.id, {
+      text: buildPastedText(LIMITS.findingTextLength),
+    }),
+    setEquipmentValues(confirmed.equipment[0]!.recorded.id, {
+      note: buildPastedText(LIMITS.equipmentNoteLength),
+    }),
+    setStation(buildPastedText(LIMITS.stationNameLength), null),
+    setSummary(buildPastedText(LIMITS.summaryLength)),
+  );
+  await launchSignedIn(page, session);
+  await openSeededInspection(page, inspection);
+
+  await decideAndSend(page, 'confirm');
+
+  const conclusion = await waitForDelivery(page);
+  expect(conclusion).toMatchObject({
+    stationName: buildExpectedText(LIMITS.stationNameLength),
+    summary: buildExpectedText(LIMITS.summaryLength),
+    findings: [
+      { text: buildExpectedText(LIMITS.findingTextLength), measurements: [{ value: 23.5 }] },
+    ],
+  });
+  expect(conclusion.equipment[0]!.note).toBe(buildExpectedText(LIMITS.equipmentNoteLength));
 });

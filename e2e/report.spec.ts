@@ -32,7 +32,7 @@ const ROTATED_EXIF_SEGMENT = [
 
 /**
  * Stores the inspection with thumbnails of the camera's 5 scenes. The scenes are smoother than
- * photographs, so a JPEG quality above the app's brings them to about 30 KB each.
+ * photographs, so a JPEG quality above the app's brings them to about 28 KB each.
  */
 function seedWithLargeThumbnails(page: Page, inspection: Inspection) {
   const thumbnailPaths = listPhotos(inspection).map(({ thumbnailPath }) => thumbnailPath);
@@ -73,7 +73,7 @@ test('acceptance 11: Save PDF on a sent inspection shares a PDF with the coordin
   const { fileName, html } = await sharePdf(page);
 
   expect(fileName).toMatch(/^inspection-62438718-\d{4}-\d\d-\d\d\.pdf$/);
-  const { text, images } = await printReport(page, html);
+  const { text, images, watermarkPixelCounts } = await printReport(page, html);
   for (const expectedText of [
     serverRef,
     `Irina Sokolova, ID ${session.user.employeeId}`,
@@ -90,6 +90,7 @@ test('acceptance 11: Save PDF on a sent inspection shares a PDF with the coordin
     expect(text).toContain(expectedText);
   }
   expect(text).not.toMatch(/not sent/i);
+  expect(Math.max(...watermarkPixelCounts)).toBe(0);
   expect(images).toHaveLength(4);
 });
 
@@ -139,12 +140,13 @@ test('a Russian draft prints in Russian, marked as not sent on every page', asyn
 
   const { html } = await sharePdf(page, 'Сохранить PDF');
 
-  const { text, pageTexts } = await printReport(page, html);
+  const { text, pageTexts, watermarkPixelCounts } = await printReport(page, html);
   expect(text).toContain('Текущий ремонт → Деповской ремонт');
   expect(text).toContain('Выщербина <b>64 мм</b> сверх нормы.');
   expect(text.match(/Ш/g)).toHaveLength(200);
   expect(text).toContain('27,5 mm');
   for (const pageText of pageTexts) expect(pageText).toContain('Не отправлен');
+  expect(watermarkPixelCounts).not.toContain(0);
 });
 
 test('a summary and a comment longer than a page are printed whole', async ({ page, session }) => {

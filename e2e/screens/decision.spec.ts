@@ -47,6 +47,13 @@ test('deciding and sending', async ({ page, session }) => {
   await reviewState(page, 'decision-replace-summary');
   await tapButton(page, 'Keep my text');
 
+  // `reviewState` cannot translate this dialog's message, which joins several texts.
+  await page.evaluate(() => window.wheeltapDev.services.settings.setState({ language: 'ru' }));
+  await tapButton(page, 'Отправить');
+  await expect(page.getByRole('alertdialog')).toBeVisible();
+  await reviewState(page, 'decision-contradictions-ru');
+  await tapButton(page, 'Review decision');
+
   await page.evaluate(() => {
     const { lifecycle, location } = window.wheeltapDev.device;
     location.setPosition(null);
@@ -107,6 +114,54 @@ test('a car without faults, on a full phone', async ({ page, session }) => {
   await tapButton(page, 'OK');
   await page.getByText('This text is not saved').scrollIntoViewIfNeeded();
   await reviewState(page, 'decision-summary-not-saved');
+});
+
+test('an inspection that is loading, unreadable or deleted', async ({ page, session }) => {
+  await launchSignedIn(page, session);
+  await openSeededInspection(page, buildConfirmedInspection());
+  await tapButton(page, 'Decision');
+
+  for (const [state, text] of [
+    ['loading', 'Loading'],
+    ['load-error', 'Try again'],
+    ['deleted', 'no longer on this phone'],
+  ] as const) {
+    await page.evaluate((outcome) => {
+      const { queryClient, repositories } = window.wheeltapDev.services;
+      repositories.inspections.findInspection = () =>
+        new Promise((resolve, reject) => {
+          if (outcome === 'load-error') reject(new Error('disk I/O error'));
+          if (outcome === 'deleted') resolve(null);
+        });
+      void queryClient.resetQueries({ queryKey: ['inspection'] });
+    }, state);
+    await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+    await reviewState(page, `decision-${state}`);
+  }
+});
+
+test('a photo that is not saved', async ({ page, session }) => {
+  const inspection = applyEdits(
+    buildConfirmedInspection(),
+    setDecision({ transferVerdict: 'confirm' }),
+  );
+  await launchSignedIn(page, session);
+  await openSeededInspection(page, inspection);
+  await tapButton(page, 'Decision');
+  await page.evaluate(
+    ([userId, inspectionId]) => {
+      const { device, services } = window.wheeltapDev;
+      device.files.moveToDocuments = () => Promise.reject(new Error('ENOSPC'));
+      return services.photoCapture.takePhoto(userId, { inspectionId, findingId: null });
+    },
+    [session.user.id, inspection.id] as const,
+  );
+  await tapButton(page, 'OK');
+
+  await tapButton(page, 'Send');
+
+  await expect(page.getByRole('dialog', { name: 'Before you send' })).toBeVisible();
+  await reviewState(page, 'decision-unsaved-photo');
 });
 
 test('a failed inspection', async ({ page, session }) => {

@@ -3,6 +3,8 @@ import { execFileSync } from 'node:child_process';
 import { expect, test } from '@playwright/test';
 import type { Page } from '@playwright/test';
 
+import { A4_SIZE_POINTS, PAGE_MARGIN_POINTS } from '@/device/pdf/pageLayout';
+
 import { tapButton } from './decision';
 
 /** Taps Save PDF, closes the share sheet and returns the file that it offered. */
@@ -12,6 +14,16 @@ export async function sharePdf(page: Page, buttonName = 'Save PDF') {
   await expect(shareSheet).toContainText('.pdf');
   await shareSheet.getByRole('button', { name: 'Close' }).click();
   return page.evaluate(() => window.wheeltapDev.device.pdf.sharedPdfs.at(-1)!);
+}
+
+/** Counts the red pixels in the leftmost 14 pt of a page's content, the area of the watermark. */
+function countWatermarkPixels(path: string, pageNumber: number) {
+  const [width, height] = [14, A4_SIZE_POINTS.height];
+  const options = `-r 72 -f ${pageNumber} -l ${pageNumber} -x ${PAGE_MARGIN_POINTS} -W ${width} -H ${height}`;
+  const pixels = execFileSync('pdftoppm', [...options.split(' '), path]).subarray(
+    -3 * width * height,
+  );
+  return pixels.filter((red, index) => index % 3 === 0 && red - pixels[index + 1]! > 100).length;
 }
 
 /** Prints `html` with Chromium into the test's output directory, and reads it back with Poppler. */
@@ -35,5 +47,6 @@ export async function printReport(page: Page, html: string) {
     const [, , , width, height] = row.trim().split(/\s+/).map(Number);
     return { width, height };
   });
-  return { text: pageTexts.join(' '), pageTexts, images };
+  const watermarkPixelCounts = pageTexts.map((_, index) => countWatermarkPixels(path, index + 1));
+  return { text: pageTexts.join(' '), pageTexts, images, watermarkPixelCounts };
 }

@@ -8,6 +8,7 @@ import type {
 } from '@/shared/api/types';
 
 import { findSendBlockers } from './decision';
+import { normalizeEnteredText } from './enteredText';
 import { isEquipmentChanged } from './equipment';
 import { isExtraFault, parseReadings } from './finding';
 import type { Finding, Photo } from './finding';
@@ -33,8 +34,8 @@ function buildFinding(finding: Finding, verdict: Verdict): ConclusionFinding {
     isExtra: isExtraFault(finding),
     isWithdrawn: finding.isWithdrawn,
     verdict,
-    text: finding.text.trim(),
-    description: finding.description.trim(),
+    text: normalizeEnteredText(finding.text),
+    description: normalizeEnteredText(finding.description),
     measurementTemplates: finding.templates,
     measurements: parseReadings(finding).map(({ template, value }) => ({
       templateId: template.id,
@@ -70,7 +71,7 @@ export function buildConclusion(inspection: Inspection, details: SendDetails): C
     transferVerdict,
     action: inspection.action,
     newRepairType: inspection.newRepairType,
-    summary: inspection.summary.trim(),
+    summary: normalizeEnteredText(inspection.summary),
     // Only the finding of a withdrawn report can still be pending here.
     findings: inspection.findings.flatMap((finding) =>
       finding.verdict === 'pending' ? [] : [buildFinding(finding, finding.verdict)],
@@ -80,7 +81,7 @@ export function buildConclusion(inspection: Inspection, details: SendDetails): C
       ...row.recorded,
       actualQty: row.actualQty,
       condition: row.condition,
-      note: row.note.trim(),
+      note: normalizeEnteredText(row.note),
       changed: isEquipmentChanged(row),
     })),
   };

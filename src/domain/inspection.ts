@@ -48,6 +48,8 @@ export interface Inspection extends Decision {
   photos: Photo[];
   equipment: EquipmentRow[];
   summary: string;
+  /** `summary` was drafted from the findings and not edited since. */
+  isSummaryDrafted: boolean;
   /** The sent inspection that accounting refused and that this one replaces. */
   correctedInspectionId: string | null;
   createdAt: string;
@@ -98,6 +100,7 @@ export function createInspection(
     action: 'none',
     newRepairType: null,
     summary: '',
+    isSummaryDrafted: false,
     correctedInspectionId: null,
     updatedAt: start.createdAt,
   };

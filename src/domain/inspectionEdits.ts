@@ -1,3 +1,4 @@
+import { normalizeEnteredText } from './enteredText';
 import type { EquipmentValues } from './equipment';
 import { isExtraFault, revalidateVerdict, validateFinding } from './finding';
 import type { Finding, Photo, VoiceNote } from './finding';
@@ -130,7 +131,11 @@ export function stepEquipmentQuantity(itemId: string, step: number): InspectionE
 }
 
 export function setStation(stationName: string, stationCode: string | null): InspectionEdit {
-  return (inspection) => ({ ...inspection, stationName: stationName.trim(), stationCode });
+  return (inspection) => ({
+    ...inspection,
+    stationName: normalizeEnteredText(stationName),
+    stationCode,
+  });
 }
 
 /** Any action other than `changeRepair` clears the new repair type. */
@@ -141,6 +146,6 @@ export function setDecision(decision: Partial<Decision>): InspectionEdit {
   };
 }
 
-export function setSummary(summary: string): InspectionEdit {
-  return (inspection) => ({ ...inspection, summary });
+export function setSummary(summary: string, isSummaryDrafted = false): InspectionEdit {
+  return (inspection) => ({ ...inspection, summary, isSummaryDrafted });
 }

@@ -9,7 +9,9 @@ import { findSendBlockers } from '@/domain/decision';
 import type { SendBlocker } from '@/domain/decision';
 import type { Inspection } from '@/domain/inspection';
 import { isEditable } from '@/domain/status';
+import { useUnsavedPhotoTarget } from '@/features/camera/useUnsavedPhotoTarget';
 import { StationSheet } from '@/features/inspection/StationSheet';
+import { CarNumberHeader } from '@/features/report/CarNumberHeader';
 import { useSavePdf } from '@/features/report/useSavePdf';
 import { describeFailure } from '@/features/sending/describeFailure';
 import { Banner } from '@/shared/components/Banner';
@@ -20,7 +22,6 @@ import { ScrollContent } from '@/shared/components/ScrollContent';
 import { ActionChoice } from './choices/ActionChoice';
 import { RepairTypeSheet } from './choices/RepairTypeSheet';
 import { TransferChoice } from './choices/TransferChoice';
-import { DecisionHeader } from './DecisionHeader';
 import { EvidenceCard } from './evidence/EvidenceCard';
 import { ReadOnlyDecision } from './ReadOnlyDecision';
 import { MissingItemsSheet } from './send/MissingItemsSheet';
@@ -44,10 +45,17 @@ export function DecisionContent({ inspection }: { inspection: Inspection }): Rea
 
   const { savePdf, isSaving } = useSavePdf(inspectionId);
   const summary = useSummaryField(inspection);
-  const sender = useSendConclusion(inspectionId, summary, () => {
-    setIsValidated(true);
-    setOpenSheet('missingItems');
+  const unsavedPhotoTarget = useUnsavedPhotoTarget(inspectionId);
+  const sender = useSendConclusion({
+    inspectionId,
+    summary,
+    unsavedPhotoTarget,
+    onBlocked() {
+      setIsValidated(true);
+      setOpenSheet('missingItems');
+    },
   });
+  const blockers = findSendBlockers(inspection, unsavedPhotoTarget);
   useDecisionExit(inspectionId, sender, summary.isUnsaved);
   const isDisabled = sender.phase !== 'idle';
 
@@ -62,6 +70,10 @@ export function DecisionContent({ inspection }: { inspection: Inspection }): Rea
     const { field } = blocker;
     setOpenSheet(field === 'station' || field === 'newRepairType' ? field : null);
     if (field === 'transferVerdict') scrollView.current?.scrollTo({ y: transferOffset.current });
+    if (field === 'unsavedPhoto') navigation.navigate('Camera', blocker.target);
+    if (field === 'carPhotos') {
+      navigation.navigate('Overview', { inspectionId, screen: 'Faults' }, { pop: true });
+    }
     if (field === 'finding') {
       navigation.navigate('Finding', { inspectionId, findingId: blocker.finding.id });
     }
@@ -74,7 +86,8 @@ export function DecisionContent({ inspection }: { inspection: Inspection }): Rea
 
   return (
     <Screen>
-      <DecisionHeader
+      <CarNumberHeader
+        title={t('title')}
         carNumber={car.number}
         right={
           <IconButton
@@ -113,7 +126,7 @@ export function DecisionContent({ inspection }: { inspection: Inspection }): Rea
       <SendBar inspection={inspection} sender={sender} />
       <MissingItemsSheet
         {...getSheetProps('missingItems')}
-        blockers={findSendBlockers(inspection)}
+        blockers={blockers}
         onSelect={openField}
       />
       <StationSheet {...getSheetProps('station')} inspectionId={inspectionId} />

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Inspection } from '@/domain/inspection';
 import { DecisionSummaryCard } from '@/features/inspection/faults/DecisionSummaryCard';
+import { CarNumberHeader } from '@/features/report/CarNumberHeader';
 import { SavePdfButton } from '@/features/report/SavePdfButton';
 import { Banner } from '@/shared/components/Banner';
 import { BottomBar } from '@/shared/components/BottomBar';
@@ -11,7 +12,6 @@ import { Button } from '@/shared/components/Button';
 import { Screen } from '@/shared/components/Screen';
 import { ScrollContent } from '@/shared/components/ScrollContent';
 
-import { DecisionHeader } from './DecisionHeader';
 import { EvidenceCard } from './evidence/EvidenceCard';
 
 export function ReadOnlyDecision({ inspection }: { inspection: Inspection }): ReactElement {
@@ -20,7 +20,7 @@ export function ReadOnlyDecision({ inspection }: { inspection: Inspection }): Re
   const { id: inspectionId, status, car, findings, equipment } = inspection;
   return (
     <Screen>
-      <DecisionHeader carNumber={car.number} />
+      <CarNumberHeader title={t('title')} carNumber={car.number} />
       <ScrollContent>
         <Banner
           tone={status === 'sent' ? 'green' : 'amber'}

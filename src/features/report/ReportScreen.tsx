@@ -3,19 +3,19 @@ import type { ReactElement } from 'react';
 import type { ScreenProps } from '@/navigation/routes';
 import { useServices } from '@/services/ServicesContext';
 import { BottomBar } from '@/shared/components/BottomBar';
-import { GradientHeader } from '@/shared/components/GradientHeader';
 import { InspectionPlaceholder } from '@/shared/components/InspectionPlaceholder';
 import { Screen } from '@/shared/components/Screen';
 import { ScrollContent } from '@/shared/components/ScrollContent';
 import { useCurrentUser } from '@/shared/hooks/useCurrentUser';
 import { useInspection } from '@/shared/hooks/useInspection';
 
+import { CarNumberHeader } from './CarNumberHeader';
 import { buildReport } from './model/buildReport';
 import { ReportPreview } from './preview/ReportPreview';
 import { SavePdfButton } from './SavePdfButton';
 import { useReportLocale } from './useReportLocale';
 
-export function ReportScreen({ navigation, route }: ScreenProps<'Report'>): ReactElement {
+export function ReportScreen({ route }: ScreenProps<'Report'>): ReactElement {
   const { clock } = useServices().device;
   const inspector = useCurrentUser();
   const locale = useReportLocale();
@@ -24,10 +24,9 @@ export function ReportScreen({ navigation, route }: ScreenProps<'Report'>): Reac
   if (!inspection) return <InspectionPlaceholder query={query} />;
 
   const report = buildReport({ inspection, inspector, createdAt: clock.getTime() }, locale);
-  const carNumber = locale.format.formatCarNumber(inspection.car.number);
   return (
     <Screen>
-      <GradientHeader title={locale.t('screenTitle', { carNumber })} onBack={navigation.goBack} />
+      <CarNumberHeader title={locale.t('screenTitle')} carNumber={inspection.car.number} />
       <ScrollContent>
         <ReportPreview report={report} />
       </ScrollContent>

@@ -1,7 +1,9 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import migrations from '@/database/migrations/bundle.json';
 import { setFindingFields, setSummary } from '@/domain/inspectionEdits';
-import { openInspectionScreen, pressButton } from '@dev/testing/openInspectionScreen';
+import { pressButton } from '@dev/testing/interactions';
+import { openInspectionScreen } from '@dev/testing/openInspectionScreen';
 import { waitForMountTimers } from '@dev/testing/openOverview';
 import { renderMainScreens } from '@dev/testing/renderMainScreens';
 import { applyEdits, SAMPLE_FIX } from '@dev/testing/sampleData';
@@ -26,14 +28,18 @@ test('a PDF is made offline, with every thumbnail inlined', async () => {
   expect(countImages(await shareHtml(app))).toBe(4);
 });
 
-test('thumbnails are found after the documents directory has moved', async () => {
+test('thumbnails are found after an app update that moves the documents directory and migrates the schema', async () => {
   const app = await openInspectionScreen('Report', buildDetailedInspection());
   await screen.unmount();
   app.device.files.moveDocumentsRoot();
-  const restartedApp = await restartSignedInApp(app);
+  migrations.push('ALTER TABLE inspections ADD COLUMN added_later TEXT');
+  const restartedApp = await restartSignedInApp(app).finally(() => migrations.pop());
   await renderMainScreens(restartedApp);
   await waitForMountTimers();
 
+  expect(await restartedApp.device.sql.query('PRAGMA user_version', [])).toEqual([
+    [migrations.length + 1],
+  ]);
   expect(countImages(await shareHtml(restartedApp))).toBe(4);
 });
 

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Inspection, SendFailure } from '@/domain/inspection';
+import { useUnsavedPhotoTarget } from '@/features/camera/useUnsavedPhotoTarget';
 import { useServices } from '@/services/ServicesContext';
 import { showWriteFailure } from '@/services/showWriteFailure';
 import { Banner } from '@/shared/components/Banner';
@@ -17,7 +18,7 @@ interface FailureNoticeProps {
   onRefreshCar(): void;
 }
 
-/** The reason for a failed send. The primary button is the one most likely to cure it. */
+/** The reason for a failed send. The primary button is the one most likely to resolve it. */
 export function FailureNotice({
   inspection,
   failure,
@@ -30,9 +31,16 @@ export function FailureNotice({
     mutationFn: () => services.sync.sendAgain(inspection.id),
     onError: (error) => showWriteFailure(services, error),
   });
+  const unsavedPhotoTarget = useUnsavedPhotoTarget(inspection.id);
   const failedFile = findFailedFile(inspection);
   const findingId = failedFile?.findingId;
   const isCarOutdated = failure.code === 'fault_not_covered';
+
+  /** Sending would drop an unsaved photo, so the user first saves or discards it. */
+  function requestSendAgain(): void {
+    if (unsavedPhotoTarget) navigation.navigate('Camera', unsavedPhotoTarget);
+    else sendAgain.mutate();
+  }
 
   return (
     <>
@@ -64,7 +72,7 @@ export function FailureNotice({
         icon="send"
         label={t('buttons.sendAgain')}
         isLoading={sendAgain.isPending}
-        onPress={() => sendAgain.mutate()}
+        onPress={requestSendAgain}
       />
     </>
   );

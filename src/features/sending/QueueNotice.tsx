@@ -22,8 +22,8 @@ export function QueueNotice({
   const { activity } = progress;
 
   if (activity === 'sending') return null;
-  if (activity === 'inLine')
-    return <Banner tone="amber" icon="timer-sand" title={t('activity.inLine')} />;
+  if (activity === 'awaitingAttempt')
+    return <Banner tone="amber" icon="timer-sand" title={t('activity.awaitingAttempt')} />;
   if (activity === 'offline') {
     return (
       <Banner

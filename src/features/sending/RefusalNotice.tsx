@@ -11,7 +11,7 @@ import { Button } from '@/shared/components/Button';
 
 import { useHasCorrection } from './useHasCorrection';
 
-/** Why accounting refused a sent inspection, and the way to its correction. */
+/** Accounting's reason for refusing a sent inspection, and the button that opens its correction. */
 export function RefusalNotice({ inspection }: { inspection: Inspection }): ReactNode {
   const { t } = useTranslation('sending');
   const services = useServices();

@@ -45,8 +45,8 @@ function QueuedLine({ inspection }: { inspection: Inspection }): ReactNode {
   switch (activity) {
     case 'offline':
       return <StatusText icon="cloud-off-outline" tone="amber" text={t('activity.offline')} />;
-    case 'inLine':
-      return <StatusText icon="timer-sand" tone="amber" text={t('activity.inLine')} />;
+    case 'awaitingAttempt':
+      return <StatusText icon="timer-sand" tone="amber" text={t('activity.awaitingAttempt')} />;
     case 'waitingForRetry':
       return <StatusText icon="clock-outline" tone="amber" text={nextAttemptText} />;
     case 'stopped':

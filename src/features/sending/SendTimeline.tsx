@@ -22,7 +22,7 @@ interface SendTimelineProps {
   onRefreshCar(): void;
 }
 
-/** The way of a conclusion from the phone to accounting. Renders nothing before Send. */
+/** The sending and delivery steps of a conclusion. Renders nothing before Send. */
 export function SendTimeline({ inspectionId, onRefreshCar }: SendTimelineProps): ReactNode {
   const { data: inspection } = useInspection(inspectionId, (stored) =>
     stored.status === 'draft' || stored.status === 'ready' ? null : stored,

@@ -9,7 +9,8 @@ import { queryKeys } from '@/shared/api/queryKeys';
 import { useIsOffline } from '@/shared/hooks/useIsOffline';
 
 /** What the queue is doing with a queued inspection. */
-export type SendActivity = 'offline' | 'inLine' | 'sending' | 'waitingForRetry' | 'stopped';
+export type SendActivity =
+  'offline' | 'awaitingAttempt' | 'sending' | 'waitingForRetry' | 'stopped';
 
 export interface SendProgress {
   activity: SendActivity;
@@ -21,7 +22,7 @@ export interface SendProgress {
 }
 
 function getIdleActivity(retryState: RetryState | null): SendActivity {
-  if (!retryState || retryState.attemptCount === 0) return 'inLine';
+  if (!retryState || retryState.attemptCount === 0) return 'awaitingAttempt';
   return retryState.nextAttemptAt === null ? 'stopped' : 'waitingForRetry';
 }
 

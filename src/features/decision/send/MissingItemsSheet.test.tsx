@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { createExtraFinding } from '@/domain/createFinding';
 import {
@@ -7,8 +7,14 @@ import {
   setFindingFields,
   setStation,
 } from '@/domain/inspectionEdits';
-import { openInspectionScreen, pressButton } from '@dev/testing/openInspectionScreen';
-import { applyEdits, buildInspection, completeInspection } from '@dev/testing/sampleData';
+import { pressButton } from '@dev/testing/interactions';
+import { openInspectionScreen } from '@dev/testing/openInspectionScreen';
+import {
+  applyEdits,
+  buildInspection,
+  buildPhoto,
+  completeInspection,
+} from '@dev/testing/sampleData';
 
 const ready = completeInspection(buildInspection());
 
@@ -40,6 +46,15 @@ test('an incomplete extra fault is listed', async () => {
   expect(screen.getByRole('button', { name: /567 Ladder broken.*Finish or delete/ })).toBeVisible();
 });
 
+test('an eleventh photo of the car leads to the photos on the overview', async () => {
+  const photos = Array.from({ length: 11 }, () => buildPhoto(ready.id));
+  await sendEdited((inspection) => ({ ...inspection, photos }));
+
+  await pressButton(/Photos of the car.*at most 10/);
+
+  expect(await screen.findByRole('button', { name: 'Decision' })).toBeVisible();
+});
+
 test('a blank Station/depot leads to the station picker and queues nothing', async () => {
   const app = await sendEdited((inspection) => ({
     ...setStation('', null)(inspection),
@@ -67,4 +82,46 @@ test('a missing repair type leads to the repair type sheet', async () => {
   await pressButton(/New repair type.*Choose the new repair type/);
 
   expect(await screen.findByRole('radio', { name: /Capital repair/ })).toBeVisible();
+});
+
+describe('a photo whose write failed', () => {
+  async function openWithUnsavedPhoto(inspection) {
+    const app = await openInspectionScreen('Decision', inspection);
+    jest.spyOn(app.device.files, 'moveToDocuments').mockRejectedValueOnce(new Error('ENOSPC'));
+    const target = { inspectionId: inspection.id, findingId: null };
+    await act(() => app.services.photoCapture.takePhoto(app.user.id, target));
+    await pressButton('OK');
+    return app;
+  }
+
+  test('blocks Send and leads to saving it', async () => {
+    const app = await openWithUnsavedPhoto(ready);
+
+    await pressButton('Send');
+    await pressButton(/Photo not saved yet/);
+
+    expect(await screen.findByRole('button', { name: 'Save again' })).toBeVisible();
+    expect((await app.getStoredInspection()).status).toBe('ready');
+  });
+
+  const failure = { code: 'invalid_request', text: 'Refused.', mediaId: null };
+
+  test('blocks Send again', async () => {
+    const app = await openWithUnsavedPhoto({ ...ready, status: 'failed', failure });
+
+    await pressButton('Send again');
+
+    expect(await screen.findByRole('button', { name: /Photo not saved yet/ })).toBeVisible();
+    expect((await app.getStoredInspection()).status).toBe('failed');
+  });
+
+  test('blocks Send again on the timeline and leads to saving it', async () => {
+    const app = await openWithUnsavedPhoto({ ...ready, status: 'failed', failure });
+    await pressButton('Back');
+
+    await pressButton('Send again');
+
+    expect(await screen.findByRole('button', { name: 'Save again' })).toBeVisible();
+    expect((await app.getStoredInspection()).status).toBe('failed');
+  });
 });

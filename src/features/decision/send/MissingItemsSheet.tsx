@@ -1,16 +1,19 @@
+import { useEffect } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import type { SendBlocker } from '@/domain/decision';
 import { isExtraFault } from '@/domain/finding';
 import type { Finding } from '@/domain/finding';
+import { LIMITS } from '@/domain/limits';
 import { ListRow } from '@/shared/components/ListRow';
 import { Sheet } from '@/shared/components/Sheet';
 import { SheetList } from '@/shared/components/SheetList';
 import type { IconName } from '@/shared/theme/IconName';
 
 const TITLE_HEIGHT = 100;
-const ROW_HEIGHT = 60;
+const ROW_HEIGHT = 64;
 const MAX_VISIBLE_ROW_COUNT = 6;
 
 interface MissingItemsSheetProps {
@@ -36,15 +39,34 @@ export function MissingItemsSheet({
   onSelect,
   ...sheetProps
 }: MissingItemsSheetProps): ReactElement {
-  const { t } = useTranslation(['decision', 'inspection']);
+  const { t } = useTranslation(['decision', 'inspection', 'camera', 'report']);
+  const { fontScale } = useWindowDimensions();
+  const { isOpen, onClose } = sheetProps;
+
+  // The last blocker is resolved under the open sheet when the write of a photo finishes.
+  useEffect(() => {
+    if (isOpen && blockers.length === 0) onClose();
+  }, [isOpen, blockers.length, onClose]);
 
   function describeBlocker(blocker: SendBlocker): RowContent {
     switch (blocker.field) {
+      case 'unsavedPhoto':
+        return {
+          icon: 'content-save-alert',
+          title: t('camera:unsaved.title'),
+          description: t('camera:unsaved.sendHint'),
+        };
       case 'finding':
         return {
           icon: 'clipboard-alert-outline',
           title: `${blocker.finding.faultCode} ${blocker.finding.title}`,
           description: t(getFindingHintKey(blocker.finding)),
+        };
+      case 'carPhotos':
+        return {
+          icon: 'image-multiple-outline',
+          title: t('report:photos.title'),
+          description: t('missing.carPhotos', { limit: LIMITS.photoCount }),
         };
       case 'station':
         return {
@@ -67,7 +89,7 @@ export function MissingItemsSheet({
 
   const height = TITLE_HEIGHT + ROW_HEIGHT * Math.min(blockers.length, MAX_VISIBLE_ROW_COUNT);
   return (
-    <Sheet {...sheetProps} title={t('missing.title')} snapPoint={height}>
+    <Sheet {...sheetProps} title={t('missing.title')} snapPoint={height * fontScale}>
       <SheetList
         items={blockers}
         getKey={(blocker) => (blocker.field === 'finding' ? blocker.finding.id : blocker.field)}

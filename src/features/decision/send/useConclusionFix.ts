@@ -5,7 +5,7 @@ import { useServices } from '@/services/ServicesContext';
 import type { Fix } from '@/shared/api/types';
 import { useDialog } from '@/shared/hooks/useDialog';
 
-/** A fix is usually at hand, and the waiting state must not flash then. */
+/** A fix is usually cached, and the waiting state must not flash then. */
 const WAITING_STATE_DELAY_MS = 300;
 
 interface ConclusionFix {

@@ -4,6 +4,7 @@ import { Keyboard } from 'react-native';
 
 import { findContradictions, findSendBlockers, getConfirmedFindings } from '@/domain/decision';
 import type { Inspection } from '@/domain/inspection';
+import type { PhotoTarget } from '@/domain/photoTarget';
 import { useServices } from '@/services/ServicesContext';
 import { showWriteFailure } from '@/services/showWriteFailure';
 import { useDialog } from '@/shared/hooks/useDialog';
@@ -21,12 +22,20 @@ export interface ConclusionSender {
   cancelWaiting: () => void;
 }
 
-/** Calls `onBlocked` when the stored inspection has a send blocker. */
-export function useSendConclusion(
-  inspectionId: string,
-  summary: SummaryField,
-  onBlocked: () => void,
-): ConclusionSender {
+interface SenderOptions {
+  inspectionId: string;
+  summary: SummaryField;
+  unsavedPhotoTarget: PhotoTarget | null;
+  /** Called when Send finds a send blocker. */
+  onBlocked: () => void;
+}
+
+export function useSendConclusion({
+  inspectionId,
+  summary,
+  unsavedPhotoTarget,
+  onBlocked,
+}: SenderOptions): ConclusionSender {
   const { t } = useTranslation('decision');
   const services = useServices();
   const { device, repositories, sync } = services;
@@ -39,21 +48,23 @@ export function useSendConclusion(
   /** The read is queued behind every pending write. Resolves to null when the summary cannot be stored. */
   async function loadLatestInspection(): Promise<Inspection | null> {
     const stored = await repositories.inspections.findInspection(inspectionId);
-    return stored?.summary === summary.text ? stored : summary.storeText(summary.text);
+    return stored?.summary === summary.text
+      ? stored
+      : summary.storeText(summary.text, summary.isDrafted);
   }
 
   /** Resolves to whether the inspection is queued. */
   async function queueConclusion(): Promise<boolean> {
     const inspection = await loadLatestInspection();
     if (!inspection) return false;
-    if (inspection.status === 'failed') {
-      await sync.sendAgain(inspectionId);
-      return true;
-    }
-    if (findSendBlockers(inspection).length > 0) {
+    if (findSendBlockers(inspection, unsavedPhotoTarget).length > 0) {
       device.haptics.play('error');
       onBlocked();
       return false;
+    }
+    if (inspection.status === 'failed') {
+      await sync.sendAgain(inspectionId);
+      return true;
     }
 
     const hasFaults = getConfirmedFindings(inspection).length > 0;

@@ -1,8 +1,9 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { setDecision, setSummary } from '@/domain/inspectionEdits';
+import { setDecision, setFindingFields, setSummary } from '@/domain/inspectionEdits';
 import { LIMITS } from '@/domain/limits';
-import { openInspectionScreen, pressButton, pressRadio } from '@dev/testing/openInspectionScreen';
+import { pressButton, pressRadio } from '@dev/testing/interactions';
+import { openInspectionScreen } from '@dev/testing/openInspectionScreen';
 import { applyEdits, buildInspection, completeInspection } from '@dev/testing/sampleData';
 import { buildDetailedInspection, buildManyFaultInspection } from '@dev/testing/sampleInspections';
 
@@ -91,6 +92,31 @@ test('an unedited draft follows a change of the decision', async () => {
   await pressRadio(/Reject transfer/);
 
   expect(await waitForStoredSummary(app, /fleet rejected/)).not.toContain('fleet confirmed');
+});
+
+test('an unedited draft follows a change that was made while the screen was closed', async () => {
+  const app = await openWithSummary('');
+  await pressButton('Draft from findings');
+  await waitForStoredSummary(app, '15 mm');
+  await pressButton('Back');
+  const { id, findings } = await app.getStoredInspection();
+  const edit = setFindingFields(findings[0].id, { readings: { 'flange-thickness': '22' } });
+  await act(() => app.services.repositories.inspections.editInspection(id, edit));
+
+  await pressButton('Decision');
+
+  expect(await waitForStoredSummary(app, '22 mm')).not.toContain('15 mm');
+});
+
+test('an edited draft does not follow a change of the decision', async () => {
+  await openWithSummary('');
+  await pressButton('Draft from findings');
+  await fireEvent.changeText(getField(), 'My own words');
+
+  await pressRadio(/Reject transfer/);
+  await screen.findByRole('radio', { name: /Reject transfer/, checked: true });
+
+  expect(getField()).toHaveDisplayValue('My own words');
 });
 
 test.each(['', 'My own words'])(

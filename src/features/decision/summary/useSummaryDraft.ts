@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Inspection } from '@/domain/inspection';
@@ -20,16 +20,15 @@ export function useSummaryDraft(
   const { t } = useTranslation('decision');
   const dialog = useDialog();
   const draft = draftSummary(inspection, t, useReportLocale());
-  const previousDraft = useRef(draft);
+  // An edit would clear the failure, and a change of language alone changes the draft.
+  const canUpdate = !isDisabled && inspection.status !== 'failed';
 
   const replaceUneditedDraft = useEffectEvent((newDraft: string) => {
-    const isUnedited = field.text !== '' && field.text === previousDraft.current;
-    previousDraft.current = newDraft;
-    if (isUnedited && newDraft !== field.text) void field.storeText(newDraft);
+    if (field.isDrafted && newDraft !== field.text) void field.storeText(newDraft, true);
   });
   useEffect(() => {
-    if (!isDisabled) replaceUneditedDraft(draft);
-  }, [draft, isDisabled]);
+    if (canUpdate) replaceUneditedDraft(draft);
+  }, [draft, canUpdate]);
 
   function confirmReplacement(): Promise<boolean> {
     return dialog.confirm({
@@ -48,6 +47,7 @@ export function useSummaryDraft(
       return dialog.alert({ tone: 'blue', title, message: t('summary.nothingToDraft.message') });
     }
     if (draft === field.text) return;
-    if (field.text.trim() === '' || (await confirmReplacement())) await field.storeText(draft);
+    const hasTypedText = !field.isDrafted && field.text.trim() !== '';
+    if (!hasTypedText || (await confirmReplacement())) await field.storeText(draft, true);
   };
 }

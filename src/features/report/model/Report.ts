@@ -13,6 +13,8 @@ export interface Report {
   carLabel: string;
   /** The server reference, or the mark of an unsent report. */
   reference: ReportMark;
+  /** The mark of an unsent report, for every page; null when the server holds this content. */
+  watermark: string | null;
   notices: ReportNotice[];
   decision: FieldSection & { verdict: ReportMark };
   inspection: FieldSection;

@@ -10,7 +10,7 @@ import { describeEquipment } from './describeEquipment';
 import { describeCar, describeInspection, describeLocation } from './describeFacts';
 import { describeFinding, describePhotos } from './describeFinding';
 import { listNotices } from './listNotices';
-import type { Report, ReportFinding, ReportMark } from './Report';
+import type { Report, ReportFinding } from './Report';
 import type { ReportLocale } from './ReportLocale';
 
 interface ReportSource {
@@ -26,12 +26,16 @@ function buildFileName({ car, status, concludedAt, createdAt }: Inspection): str
   return `inspection-${car.number}-${date}${status === 'sent' ? '' : '-unsent'}.pdf`;
 }
 
-function describeReference(inspection: Inspection, { t }: ReportLocale): ReportMark {
-  const { serverRef, isEarlierVersionKept } = inspection;
-  if (serverRef === null) return { label: t('notSent'), tone: 'red' };
-  // The server reference names other content than this report shows.
-  if (isEarlierVersionKept) return { label: t('changesNotSent'), tone: 'red' };
-  return { label: serverRef, tone: 'green' };
+function describeSendState(
+  { serverRef, isEarlierVersionKept }: Inspection,
+  { t }: ReportLocale,
+): Pick<Report, 'reference' | 'watermark'> {
+  // With an earlier version kept, `serverRef` names other content than this report shows.
+  if (serverRef !== null && !isEarlierVersionKept) {
+    return { reference: { label: serverRef, tone: 'green' }, watermark: null };
+  }
+  const label = t(serverRef === null ? 'notSent' : 'changesNotSent');
+  return { reference: { label, tone: 'red' }, watermark: label };
 }
 
 export function buildReport(
@@ -54,7 +58,7 @@ export function buildReport(
     fileName: buildFileName(inspection),
     title: t('title'),
     carLabel: t('car', { carNumber: format.formatCarNumber(car.number) }),
-    reference: describeReference(inspection, locale),
+    ...describeSendState(inspection, locale),
     notices: listNotices(inspection, locale),
     decision: describeDecision(inspection, locale),
     inspection: describeInspection(inspection, inspectorField, locale),

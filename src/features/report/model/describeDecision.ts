@@ -1,3 +1,4 @@
+import { normalizeEnteredText } from '@/domain/enteredText';
 import type { Inspection } from '@/domain/inspection';
 import { COUNTED_VERDICTS, countVerdicts } from '@/domain/verdictCounts';
 
@@ -37,7 +38,7 @@ export function describeDecision(inspection: Inspection, locale: ReportLocale): 
     fields: omitBlankFields([
       { label: t('decision.action'), value: hasAction ? describeAction(inspection, locale) : '' },
       { label: t('decision.faults'), value: describeCounts(inspection, locale) },
-      { label: t('decision.summary'), value: inspection.summary.trim() },
+      { label: t('decision.summary'), value: normalizeEnteredText(inspection.summary) },
     ]),
   };
 }

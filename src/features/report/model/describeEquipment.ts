@@ -1,3 +1,4 @@
+import { normalizeEnteredText } from '@/domain/enteredText';
 import { isEquipmentChanged } from '@/domain/equipment';
 import type { EquipmentRow } from '@/domain/equipment';
 
@@ -6,7 +7,7 @@ import type { ReportLocale } from './ReportLocale';
 
 function describeRow(row: EquipmentRow, { t }: ReportLocale): ReportField {
   const { recorded } = row;
-  const note = row.note.trim();
+  const note = normalizeEnteredText(row.note);
   const recordedNote = recorded.note.trim();
   const partNumbers = recorded.partNumbers.join(', ');
   const valueLines = [

@@ -1,3 +1,4 @@
+import { normalizeEnteredText } from '@/domain/enteredText';
 import { isExtraFault } from '@/domain/finding';
 import type { Finding, Photo } from '@/domain/finding';
 import { getNormState, parseDecimal, validateReading } from '@/domain/measurement';
@@ -99,11 +100,11 @@ export function describeFinding(finding: Finding, car: Car, locale: ReportLocale
             value: report.reportedViolation || finding.title,
             detail: format.formatDateTimeWithOffset(report.reportedAt),
           }
-        : { label: t('findings.description'), value: finding.description.trim() },
+        : { label: t('findings.description'), value: normalizeEnteredText(finding.description) },
     ]),
     readings: describeReadings(finding, locale),
     commentFields: omitBlankFields([
-      { label: t('findings.comment'), value: finding.text.trim() },
+      { label: t('findings.comment'), value: normalizeEnteredText(finding.text) },
       { label: t('findings.voiceNotes'), value: durations.join(', ') },
     ]),
     photos: describePhotos(finding.photos, finding.faultCode, locale),

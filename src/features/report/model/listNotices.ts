@@ -10,7 +10,7 @@ function hasMockedFix(inspection: Inspection): boolean {
   return [launchFix, startFix, conclusionFix, ...photoFixes].some((fix) => fix?.isMocked);
 }
 
-/** What a reader must know before relying on the report. */
+/** Warnings about the send state and mocked fixes, for the top of the report. */
 export function listNotices(inspection: Inspection, { t }: ReportLocale): ReportNotice[] {
   const { status, failure, delivery, serverRef } = inspection;
   const notices: ReportNotice[] = [];

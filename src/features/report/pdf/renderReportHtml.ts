@@ -1,10 +1,11 @@
 import type { FieldSection, Report, ReportNotice } from '../model/Report';
 import { markup } from './markup';
 import type { Markup } from './markup';
+import { buildPageFooterStyles, buildWatermarkStyles } from './pageStyles';
 import { renderField, renderStamp } from './renderFields';
 import { renderFindingSection, renderPhotoRows } from './renderFindings';
 import type { Thumbnails } from './renderFindings';
-import { buildPageFooterStyles, REPORT_STYLES } from './reportStyles';
+import { REPORT_STYLES } from './reportStyles';
 
 function renderNotice({ tone, title, message }: ReportNotice): Markup {
   return markup`<div class="notice ${tone}"><b>${title}</b><p class="text">${message}</p></div>`;
@@ -28,7 +29,9 @@ function renderEquipment({ title, fields, emptyText }: Report['equipment']): Mar
   return renderBlockSection(title, blocks);
 }
 
-function renderSignature({ inspector, lineLabel, createdAt }: Report['signature']): Markup {
+/** Names the car and the reference, because the signature can be alone on a page that has no footer. */
+function renderSignature({ signature, carLabel, reference }: Report): Markup {
+  const { inspector, lineLabel, createdAt } = signature;
   return markup`
     <footer>
       <div class="signature">
@@ -37,14 +40,17 @@ function renderSignature({ inspector, lineLabel, createdAt }: Report['signature'
           <b>${inspector.value}</b>
           <p class="detail">${createdAt}</p>
         </div>
-        <p class="signature-line detail">${lineLabel}</p>
+        <div class="signature-line detail">
+          <p>${lineLabel}</p>
+          <p>${carLabel} · <b class="${reference.tone}">${reference.label}</b></p>
+        </div>
       </div>
     </footer>`;
 }
 
 /** A complete document with no script and no external resource. */
 export function renderReportHtml(report: Report, base64ById: Thumbnails['base64ById']): string {
-  const { title, carLabel, reference, decision, location, carPhotos } = report;
+  const { title, carLabel, reference, watermark, decision, location, carPhotos } = report;
   const thumbnails = { base64ById, missingText: report.missingPhotoText };
   const carPhotoRows = renderPhotoRows(carPhotos.photos, thumbnails);
   const pageFooter = [title, carLabel, reference.label].join(' · ');
@@ -53,9 +59,13 @@ export function renderReportHtml(report: Report, base64ById: Thumbnails['base64B
   <head>
     <meta charset="utf-8">
     <title>${title} · ${carLabel}</title>
-    <style>${REPORT_STYLES}${buildPageFooterStyles(pageFooter)}</style>
+    <style>
+      ${REPORT_STYLES}
+      ${buildPageFooterStyles(pageFooter)}
+      ${watermark && buildWatermarkStyles(watermark)}
+    </style>
   </head>
-  <body>
+  <body><main>
     <header>
       <div><h1>${title}</h1><p class="car">${carLabel}</p></div>
       ${renderStamp(reference)}
@@ -72,7 +82,7 @@ export function renderReportHtml(report: Report, base64ById: Thumbnails['base64B
     ${report.findingSections.map((section) => renderFindingSection(section, thumbnails))}
     ${renderEquipment(report.equipment)}
     ${carPhotoRows.length > 0 && renderBlockSection(carPhotos.title, carPhotoRows)}
-    ${renderSignature(report.signature)}
-  </body>
+    ${renderSignature(report)}
+  </main></body>
 </html>`.html;
 }

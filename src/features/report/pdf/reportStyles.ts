@@ -50,6 +50,7 @@ header .stamp { padding: 3pt 9pt; border-width: 1.5pt; font-size: 11pt; text-tra
 .columns > * { flex: 1; min-width: 0; }
 .columns > * + * { margin-left: 16pt; }
 .columns > :last-child .field > .label { width: 124pt; }
+.columns > section:first-child { flex-grow: 1.12; }
 .columns > :first-child .field > .label { width: 92pt; }
 .fixes .field { display: block; }
 .columns.fixes .field > .label { width: auto; }
@@ -68,22 +69,10 @@ img { display: block; object-fit: contain; }
 .missing-photo { display: flex; align-items: center; justify-content: center; }
 .signature { display: flex; align-items: flex-start; justify-content: space-between; padding: 16pt 0 6pt; }
 .signature-line {
-  flex: none; width: 180pt; margin: 22pt 0 0 16pt; border-top: 0.75pt solid ${colors.text};
+  flex: none; width: 190pt; margin: 14pt 0 0 16pt; border-top: 0.75pt solid ${colors.text};
   text-align: center;
 }
 footer { break-inside: avoid; break-before: avoid; }
 ${toneRules}
 `,
 };
-
-/** Engines without page-margin boxes, such as WebKit, print no page footer. */
-export function buildPageFooterStyles(text: string): Markup {
-  const cssString = JSON.stringify(text).replaceAll('<', '\\3C ');
-  const font = `font: 7.5pt Roboto, Arial, sans-serif; color: ${colors.secondaryText};`;
-  return {
-    html: `@page {
-  @bottom-left { content: ${cssString}; ${font} }
-  @bottom-right { content: counter(page) ' / ' counter(pages); ${font} }
-}`,
-  };
-}

@@ -7,7 +7,7 @@ import { createStyles } from '@/shared/theme/createStyles';
 import type { ReportField } from '../model/Report';
 import { WarningText } from './WarningText';
 
-/** Each value stands under its label, which suits values of several lines. */
+/** Renders each value below its label, which suits values of several lines. */
 export function FieldList({ fields }: { fields: ReportField[] }): ReactElement[] {
   const styles = useStyles();
   return fields.map(({ label, value, detail, warning }, index) => (
