@@ -111,3 +111,17 @@ test('an unsent inspection is found for its own user only', async () => {
   expect(await inspections.findUnsentInspection(draft.userId, draft.car.number)).toEqual(draft);
   expect(await inspections.findUnsentInspection('another user', draft.car.number)).toBeNull();
 });
+
+test('an edit keeps a change that another repository has stored since its last write', async () => {
+  const connection = new NodeSqlConnection();
+  const inspections = await openWith(draft, connection);
+  const other = await openRepositories(connection);
+  await other.inspections.editInspection(draft.id, edits.setSummary('Stored by the other'));
+
+  const edited = await inspections.editInspection(
+    draft.id,
+    edits.setFindingFields(finding.id, { text: 'Note' }),
+  );
+
+  expect(edited.summary).toBe('Stored by the other');
+});

@@ -16,7 +16,9 @@ export interface InspectionRows {
   writeInspection(inspection: Inspection): Promise<void>;
 }
 
-function buildRow(inspection: Inspection): typeof inspections.$inferInsert {
+function buildListColumns(
+  inspection: Inspection,
+): Omit<typeof inspections.$inferInsert, 'content'> {
   const { id, userId, status, car, stationName, updatedAt } = inspection;
   return {
     id,
@@ -28,26 +30,31 @@ function buildRow(inspection: Inspection): typeof inspections.$inferInsert {
     ...getFaultProgress(inspection),
     updatedAt,
     deliveryState: inspection.delivery?.state ?? null,
-    content: inspection,
   };
 }
 
 export function createInspectionRows({ orm }: Database): InspectionRows {
-  // Both statements run on every keystroke, so they are built once.
+  // Both statements run on every keystroke, so they are built once. They pass `content` as JSON text.
   const selectStatement = orm
-    .select({ content: inspections.content })
+    .select({ json: sql<string>`${inspections.content}` })
     .from(inspections)
     .where(eq(inspections.id, sql.placeholder('id')))
     .prepare();
   const upsertStatement = orm
     .insert(inspections)
-    .values(createPlaceholders(inspections))
+    .values({ ...createPlaceholders(inspections), content: sql`${sql.placeholder('json')}` })
     .onConflictDoUpdate({ target: inspections.id, set: createUpsertValues(inspections) })
     .prepare();
+  // Reused while the row holds the same text. That skips a parse per edit, and unchanged parts keep
+  // their identity, so the query cache need not compare them.
+  let lastWrite: { json: string; inspection: Inspection } | null = null;
 
   async function findInspection(id: string): Promise<Inspection | null> {
     const row = await selectStatement.get({ id });
-    return row?.content ?? null;
+    if (!row) return null;
+    return row.json === lastWrite?.json
+      ? lastWrite.inspection
+      : (JSON.parse(row.json) as Inspection);
   }
 
   return {
@@ -58,7 +65,9 @@ export function createInspectionRows({ orm }: Database): InspectionRows {
       return inspection;
     },
     async writeInspection(inspection) {
-      await upsertStatement.run(buildRow(inspection));
+      const json = JSON.stringify(inspection);
+      await upsertStatement.run({ ...buildListColumns(inspection), json });
+      lastWrite = { json, inspection };
     },
   };
 }
