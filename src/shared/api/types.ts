@@ -29,7 +29,6 @@ export type User = Schemas['User'];
 
 export type Contradiction = Conclusion['acknowledgedContradictions'][number];
 export type DecisionAction = Conclusion['action'];
-export type EquipmentCondition = EquipmentItem['condition'];
 export type RepairType = Car['assignedRepairType'];
 export type TransferVerdict = Conclusion['transferVerdict'];
 export type Verdict = ConclusionFinding['verdict'];
