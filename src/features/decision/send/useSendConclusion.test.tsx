@@ -136,12 +136,15 @@ describe('without a fresh fix', () => {
   });
 
   test('nothing can be edited or opened during the wait', async () => {
-    await sendWithoutSignal();
+    const app = await sendWithoutSignal();
 
     for (const option of screen.getAllByRole('radio')) expect(option).toBeDisabled();
     expect(screen.getByPlaceholderText(/Reasons for your decision/)).toBeDisabled();
     expect(screen.getByRole('button', { name: 'Draft from findings' })).toBeDisabled();
     expect(screen.getByRole('button', { name: /Thin flange/ })).toBeDisabled();
+    // Ends the fix request, whose timer would outlive the test.
+    await restoreSignal(app);
+    await waitForConclusion(app);
   });
 
   test.each(['Cancel', 'Back'])('%s ends the wait, and a later fix sends nothing', async (name) => {
