@@ -35,7 +35,8 @@ function describeSendState(
     return { reference: { label: serverRef, tone: 'green' }, watermark: null };
   }
   const label = t(serverRef === null ? 'notSent' : 'changesNotSent');
-  return { reference: { label, tone: 'red' }, watermark: label };
+  // A page break can cut the watermark, which would leave "sent" of "not sent", so it is one word.
+  return { reference: { label, tone: 'red' }, watermark: t('preliminary') };
 }
 
 export function buildReport(
