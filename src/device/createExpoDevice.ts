@@ -1,6 +1,6 @@
 import { getExpoAppInfo } from './appInfo/getExpoAppInfo';
 import { createExpoAudioGateway } from './audio/createExpoAudioGateway';
-import { expoCameraGateway } from './camera/expoCameraGateway';
+import { createExpoCameraGateway } from './camera/createExpoCameraGateway';
 import { expoClipboardGateway } from './clipboard/expoClipboardGateway';
 import { systemClock } from './clock/systemClock';
 import { expoCryptoGateway } from './crypto/expoCryptoGateway';
@@ -22,7 +22,7 @@ export function createExpoDevice(apiUrl: string): Device {
   return {
     appInfo: getExpoAppInfo(),
     audio: createExpoAudioGateway(lifecycle),
-    camera: expoCameraGateway,
+    camera: createExpoCameraGateway(),
     clipboard: expoClipboardGateway,
     clock: systemClock,
     crypto: expoCryptoGateway,

@@ -4,7 +4,7 @@ import {
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
 
-import { expoCameraGateway } from './expoCameraGateway';
+import { createExpoCameraGateway } from './createExpoCameraGateway';
 
 jest.mock('expo-image-picker');
 
@@ -18,7 +18,7 @@ it.each([
 ])('reports the permission response %j as %s', async (response, expected) => {
   (requestCameraPermissionsAsync as jest.Mock).mockResolvedValue(response);
 
-  expect(await expoCameraGateway.requestPermission()).toBe(expected);
+  expect(await createExpoCameraGateway().requestPermission()).toBe(expected);
 });
 
 it.each([
@@ -27,7 +27,27 @@ it.each([
 ])('resolves a capture to %s', async (_, result, expected) => {
   (launchCameraAsync as jest.Mock).mockResolvedValue(result);
 
-  expect(await expoCameraGateway.capturePhoto()).toBe(expected);
+  expect(await createExpoCameraGateway().capturePhoto()).toBe(expected);
+});
+
+it('rejects a capture that Android cancels because an earlier one never settled', async () => {
+  const camera = createExpoCameraGateway();
+  (launchCameraAsync as jest.Mock)
+    .mockReturnValueOnce(new Promise(() => {}))
+    .mockResolvedValue(CANCELED_RESULT);
+  void camera.capturePhoto();
+
+  await expect(camera.capturePhoto()).rejects.toThrow('earlier launch');
+});
+
+it('resolves a cancelled capture to null after a failed one', async () => {
+  const camera = createExpoCameraGateway();
+  (launchCameraAsync as jest.Mock)
+    .mockRejectedValueOnce(new Error('No camera'))
+    .mockResolvedValue(CANCELED_RESULT);
+  await camera.capturePhoto().catch(() => null);
+
+  expect(await camera.capturePhoto()).toBeNull();
 });
 
 it.each([
@@ -38,5 +58,5 @@ it.each([
 ])('resolves a pending capture to %s', async (_, result, expected) => {
   (getPendingResultAsync as jest.Mock).mockResolvedValue(result);
 
-  expect(await expoCameraGateway.takePendingCapture()).toBe(expected);
+  expect(await createExpoCameraGateway().takePendingCapture()).toBe(expected);
 });
