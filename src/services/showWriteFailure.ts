@@ -12,11 +12,10 @@ function isStorageFullError(error: unknown): boolean {
 
 /** Tells the user that a database or file write failed. */
 export function showWriteFailure(
-  { device, dialog, i18n }: Pick<Services, 'device' | 'dialog' | 'i18n'>,
+  { dialog, i18n }: Pick<Services, 'dialog' | 'i18n'>,
   error: unknown,
 ): void {
   const cause = isStorageFullError(error) ? 'storageFull' : 'saveFailed';
-  device.haptics.play('error');
   void dialog.getState().alert({
     tone: 'red',
     icon: 'content-save-alert',

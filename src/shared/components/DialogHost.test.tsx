@@ -1,6 +1,8 @@
 import { renderComponent } from '@dev/testing/renderComponent';
 import { act, screen, userEvent } from '@testing-library/react-native';
 
+import { showWriteFailure } from '@/services/showWriteFailure';
+
 import { DialogHost } from './DialogHost';
 
 test.each([
@@ -31,4 +33,12 @@ test('closing an alert shows the next one', async () => {
   await userEvent.press(screen.getByRole('button', { name: 'OK' }));
 
   expect(screen.getByRole('heading')).toHaveTextContent('Second');
+});
+
+test('a write failure plays the error feedback once', async () => {
+  const { device, services } = await renderComponent(<DialogHost />);
+
+  await act(() => showWriteFailure(services, new Error('ENOSPC')));
+
+  expect(device.haptics.playedFeedback).toEqual(['error']);
 });
