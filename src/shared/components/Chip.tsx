@@ -10,17 +10,10 @@ interface ChipProps {
   onPress: () => void;
   /** Has a smaller label and shares the width of its row with its siblings. */
   isCompact?: boolean;
-  isDisabled?: boolean;
 }
 
 /** One choice of several. Its parent has the `radiogroup` role. */
-export function Chip({
-  label,
-  isSelected,
-  isCompact,
-  onPress,
-  isDisabled,
-}: ChipProps): ReactElement {
+export function Chip({ label, isSelected, isCompact, onPress }: ChipProps): ReactElement {
   const styles = useStyles();
   return (
     <Touchable
@@ -28,7 +21,6 @@ export function Chip({
       aria-label={label}
       aria-checked={isSelected}
       hasHaptics
-      isDisabled={isDisabled}
       onPress={onPress}
       style={[styles.chip, isCompact && styles.compact, isSelected && styles.selected]}
     >

@@ -23,13 +23,11 @@ interface SegmentedControlProps<Value> {
   value: Value | null;
   onChange: (value: Value) => void;
   variant?: 'surface' | 'onGradient';
-  isDisabled?: boolean;
 }
 
 interface SegmentButtonProps {
   segment: Segment<string>;
   isSelected: boolean;
-  isDisabled?: boolean;
   onPress: () => void;
 }
 
@@ -39,7 +37,6 @@ export function SegmentedControl<Value extends string>({
   value,
   onChange,
   variant = 'surface',
-  isDisabled,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
   const SegmentButton = variant === 'surface' ? SurfaceSegment : GradientSegment;
@@ -50,7 +47,6 @@ export function SegmentedControl<Value extends string>({
           key={segment.value}
           segment={segment}
           isSelected={segment.value === value}
-          isDisabled={isDisabled}
           onPress={() => onChange(segment.value)}
         />
       ))}
@@ -58,17 +54,13 @@ export function SegmentedControl<Value extends string>({
   );
 }
 
-function SurfaceSegment({
-  segment,
-  isSelected,
-  ...touchableProps
-}: SegmentButtonProps): ReactElement {
+function SurfaceSegment({ segment, isSelected, onPress }: SegmentButtonProps): ReactElement {
   const { label, icon, tone = 'green' } = segment;
   const styles = useStyles();
   const { foreground, background } = useAppTheme().tones[tone];
   return (
     <Touchable
-      {...touchableProps}
+      onPress={onPress}
       role="radio"
       aria-label={label}
       aria-checked={isSelected}
@@ -87,15 +79,11 @@ function SurfaceSegment({
   );
 }
 
-function GradientSegment({
-  segment,
-  isSelected,
-  ...touchableProps
-}: SegmentButtonProps): ReactElement {
+function GradientSegment({ segment, isSelected, onPress }: SegmentButtonProps): ReactElement {
   const styles = useStyles();
   return (
     <Touchable
-      {...touchableProps}
+      onPress={onPress}
       role="radio"
       aria-label={segment.label}
       aria-checked={isSelected}

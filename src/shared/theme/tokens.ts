@@ -20,7 +20,7 @@ const typography = {
 export const tokens = {
   fontFamilies,
   typography,
-  spacing: { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 },
+  spacing: { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 },
   radii: { control: 14, button: 16, card: 20, sheet: 24, header: 32, round: 999 },
   sizes: { touchTarget: 48, button: 56, key: 64 },
   /** Values for the `boxShadow` style. */
