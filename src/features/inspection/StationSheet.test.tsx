@@ -4,8 +4,8 @@ import { setStation } from '@/domain/inspectionEdits';
 import { createFakeDevice } from '@dev/testing/createFakeDevice';
 import { openOverview } from '@dev/testing/openOverview';
 import { applyEdits, buildInspection, SAMPLE_FIX } from '@dev/testing/sampleData';
+import { readInspection } from '@dev/testing/sendHelpers';
 import { startSignedInApp } from '@dev/testing/testServices';
-import type { SignedInApp } from '@dev/testing/testServices';
 
 const inspection = buildInspection();
 const TOPKI_DEPOT = { lat: 55.27812, lon: 85.61531 };
@@ -20,17 +20,13 @@ async function pickRow(name: RegExp) {
   await waitFor(() => expect(screen.queryByRole('searchbox')).toBeNull());
 }
 
-function readInspection({ services }: SignedInApp) {
-  return services.repositories.inspections.findInspection(inspection.id);
-}
-
 test('a station from the search is stored with its code', async () => {
   const app = await openOverview(inspection);
 
   await fireEvent.changeText(await openSheet(), ' KEM  dep');
   await pickRow(/Kem depot/);
 
-  expect(await readInspection(app)).toMatchObject({
+  expect(await readInspection(app, inspection.id)).toMatchObject({
     stationName: 'Kem depot',
     stationCode: '013208',
   });
@@ -43,7 +39,10 @@ test('free text is stored without a code', async () => {
   expect(await screen.findByText('No station or depot in the list matches.')).toBeVisible();
   await pickRow(/Use “Siding 14”/);
 
-  expect(await readInspection(app)).toMatchObject({ stationName: 'Siding 14', stationCode: null });
+  expect(await readInspection(app, inspection.id)).toMatchObject({
+    stationName: 'Siding 14',
+    stationCode: null,
+  });
 });
 
 test('a name that the catalog has is offered only with its code', async () => {
@@ -110,7 +109,7 @@ test('an edit made at another depot keeps the start position and Station/depot',
   await fireEvent.press(await screen.findByLabelText('Brake shoe: one less'));
 
   await screen.findByText('1 changed');
-  expect(await readInspection(app)).toMatchObject({
+  expect(await readInspection(app, inspection.id)).toMatchObject({
     startFix: SAMPLE_FIX,
     stationName: 'Taiga depot',
   });

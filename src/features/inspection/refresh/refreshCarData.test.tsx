@@ -8,6 +8,7 @@ import {
   getSampleCar,
   THREE_FAULT_CAR_NUMBER,
 } from '@dev/testing/sampleData';
+import { readInspection } from '@dev/testing/sendHelpers';
 import type { SignedInApp } from '@dev/testing/testServices';
 
 const inspection = completeInspection(buildInspection(getSampleCar(THREE_FAULT_CAR_NUMBER)));
@@ -22,17 +23,13 @@ function dropCodeAndNarrowRange(app: SignedInApp) {
   car.measurementTemplates.find(({ id }) => id === 'flange-thickness')!.min = 20;
 }
 
-function readInspection({ services }: SignedInApp) {
-  return services.repositories.inspections.findInspection(inspection.id);
-}
-
 test('a catalog update leaves an open draft unchanged', async () => {
   const app = await openOverview(inspection);
   dropCodeAndNarrowRange(app);
 
   await act(() => app.services.sync.refreshAll());
 
-  expect(await readInspection(app)).toEqual(inspection);
+  expect(await readInspection(app, inspection.id)).toEqual(inspection);
 });
 
 test('a refresh lists what changed', async () => {
@@ -82,7 +79,7 @@ test.each([
   await pressButton(/Refresh car data/);
 
   expect(await screen.findByText(expectedText)).toBeVisible();
-  expect(await readInspection(app)).toEqual(inspection);
+  expect(await readInspection(app, inspection.id)).toEqual(inspection);
 });
 
 test('a failed inspection is a draft again after a refresh that adds a fault', async () => {
@@ -99,5 +96,8 @@ test('a failed inspection is a draft again after a refresh that adds a fault', a
   response.resolve(undefined);
 
   expect(await screen.findByText('New fault, needs a finding')).toBeVisible();
-  expect(await readInspection(app)).toMatchObject({ status: 'draft', failure: null });
+  expect(await readInspection(app, inspection.id)).toMatchObject({
+    status: 'draft',
+    failure: null,
+  });
 });
