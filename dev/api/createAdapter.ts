@@ -59,9 +59,9 @@ async function raceWithCancellation<Result>(
 ): Promise<Result> {
   let timer: ReturnType<typeof setTimeout> | undefined;
   const cancellation = new Promise<never>((_resolve, reject) => {
-    const cancel = () => reject(new CanceledError(undefined, config));
-    if (config.signal?.aborted) cancel();
-    config.signal?.addEventListener?.('abort', cancel);
+    const cancelRequest = () => reject(new CanceledError(undefined, config));
+    if (config.signal?.aborted) cancelRequest();
+    config.signal?.addEventListener?.('abort', cancelRequest);
     if (!config.timeout) return;
     const message = `timeout of ${config.timeout}ms exceeded`;
     timer = setTimeout(

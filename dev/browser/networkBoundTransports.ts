@@ -12,10 +12,10 @@ export function createNetworkBoundAdapter(
 ): AxiosAdapter {
   return (config) =>
     new Promise((resolve, reject) => {
-      const fail = (): void =>
+      const failRequest = (): void =>
         reject(new AxiosError('Network Error', AxiosError.ERR_NETWORK, config));
-      if (!network.getState().isConnected) return fail();
-      const unsubscribe = network.subscribe(({ isConnected }) => isConnected || fail());
+      if (!network.getState().isConnected) return failRequest();
+      const unsubscribe = network.subscribe(({ isConnected }) => isConnected || failRequest());
       sendRequest(config).finally(unsubscribe).then(resolve, reject);
     });
 }

@@ -14,7 +14,7 @@ function upsertRecord<Item>(records: Item[], key: keyof Item, record: Item): voi
   records[index === -1 ? records.length : index] = record;
 }
 
-/** Routes that the real systems do not have: developers and tests inspect and steer the stand-in. */
+/** Routes that the real systems do not have: developers and tests inspect and configure the stand-in. */
 export function createControlRouter(state: CompanyState, syncServer: () => Promise<void>): Router {
   const router = Router();
 

@@ -18,7 +18,7 @@ interface ScreenSetup {
   routes?: InitialState['routes'];
 }
 
-/** Renders the screens behind sign-in, the PIN and the location gate. */
+/** Renders the screens that follow sign-in, the PIN and the location gate. */
 export async function renderMainScreens(
   app: SignedInApp,
   { inspections = [], routes }: ScreenSetup = {},

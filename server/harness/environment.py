@@ -1,4 +1,4 @@
-"""A throwaway database, and the environment variables of a server that uses the stand-in."""
+"""A temporary database, and the environment variables of a server that uses the stand-in."""
 
 import os
 import uuid

@@ -14,7 +14,7 @@ import { disposeWithScope, watchUserScopes } from './UserScope';
 export interface Sync extends SyncStores {
   /** Must resolve before the first screen, because it deletes files that have no record. */
   load(): Promise<void>;
-  /** Works for whichever user is signed in, also behind the PIN screen and the location gate. */
+  /** Works for whichever user is signed in, also while the PIN screen or the location gate is shown. */
   start(): Unsubscribe;
   /** Resolves once the inspection is queued. Does nothing when it is already queued or sent. */
   sendInspection(id: string, details: SendDetails): Promise<void>;

@@ -16,7 +16,7 @@ export function createRectanglePath([x, y, width, height]: Rectangle): string {
   return `M${x} ${y}h${width}v${height}h${-width}z`;
 }
 
-/** Drawing operations on SVG path strings. The same `seed` gives the same picture. */
+/** Drawing operations on SVG path strings. The same `seed` gives the same image. */
 export class Painter {
   constructor(
     readonly context: CanvasContext,

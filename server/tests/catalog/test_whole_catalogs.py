@@ -12,7 +12,7 @@ each_catalog = pytest.mark.parametrize(
 )
 
 
-def revalidate(client, path, first_response):
+def revalidate_catalog(client, path, first_response):
     return client.get(path, headers={"If-None-Match": first_response.headers["ETag"]})
 
 
@@ -34,7 +34,7 @@ def test_a_catalog_that_a_sync_left_unchanged_is_a_304(client, run_command, path
     first_response = client.get(path)
     run_command("sync")
 
-    response = revalidate(client, path, first_response)
+    response = revalidate_catalog(client, path, first_response)
 
     assert (response.status_code, response.content) == (304, b"")
 
@@ -47,7 +47,9 @@ def test_a_changed_catalog_is_sent_again(
     company.listings[listing_name] = [build_record(code="999")]
     run_command("sync")
 
-    assert revalidate(client, path, first_response).json() == {"items": [build_record(code="999")]}
+    assert revalidate_catalog(client, path, first_response).json() == {
+        "items": [build_record(code="999")]
+    }
 
 
 def test_a_catalog_that_was_never_mirrored_is_a_503_and_not_an_empty_list(client, database):

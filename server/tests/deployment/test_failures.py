@@ -1,4 +1,4 @@
-"""Nothing accepted is lost or duplicated when a process dies."""
+"""Nothing accepted is lost or duplicated when a process is killed."""
 
 import threading
 import time

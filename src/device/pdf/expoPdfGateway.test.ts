@@ -51,7 +51,7 @@ it('replaces an earlier export of the same name', async () => {
   expect([file.name, await file.text()]).toEqual(['report.pdf', 'Revised']);
 });
 
-it('rejects when the renderer never answers', async () => {
+it('rejects when the renderer never responds', async () => {
   jest.useFakeTimers();
   printMock.mockReturnValue(new Promise(() => {}));
   const pdf = expoPdfGateway.createPdf(HTML, 'report.pdf');

@@ -22,7 +22,7 @@ function getPrintOptions(html: string): FilePrintOptions {
   };
 }
 
-/** `printToFileAsync` never settles when the process of its web view dies. */
+/** `printToFileAsync` never settles when the process of its web view is terminated. */
 function printWithTimeout(html: string): Promise<FilePrintResult> {
   return new Promise((resolve, reject) => {
     const timer = setTimeout(

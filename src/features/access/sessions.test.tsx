@@ -169,7 +169,7 @@ test('another user who signs in by "Forgot PIN" gets their own Home', async () =
   expect(await screen.findByText(/No inspections yet/)).toBeVisible();
 });
 
-test('the queue is sent behind the PIN screen', async () => {
+test('the queue is sent while the app is locked', async () => {
   const app = await relaunchApp((await openAppWithQueue()).app);
 
   await setConnected(app, true);

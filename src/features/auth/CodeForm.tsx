@@ -45,7 +45,7 @@ export function CodeForm({
   const { error } = signIn;
   const isRefused = error?.kind === 'wrongCode' || error?.kind === 'expired';
 
-  function submit(): void {
+  function submitCode(): void {
     void handleSubmit(
       ({ code }) => signIn.verifyCode(phone, code),
       () => haptics.play('error'),
@@ -57,7 +57,7 @@ export function CodeForm({
     field.onChange(code);
     clearErrors();
     signIn.clearError();
-    if (code.length === CODE_LENGTH) submit();
+    if (code.length === CODE_LENGTH) submitCode();
   }
 
   return (
@@ -82,14 +82,14 @@ export function CodeForm({
         inputProps={{
           autoFocus: true,
           autoComplete: 'one-time-code',
-          onSubmitEditing: submit,
+          onSubmitEditing: submitCode,
           // A refused code is selected, so that typing or pasting replaces it.
           selection: isRefused ? { start: 0, end: CODE_LENGTH } : undefined,
         }}
       />
       <FieldError message={fieldState.invalid ? t('code.incomplete') : null} />
       {error && <SignInErrorBanner error={error} />}
-      <Button label={t('code.submit')} isLoading={signIn.isVerifying} onPress={submit} />
+      <Button label={t('code.submit')} isLoading={signIn.isVerifying} onPress={submitCode} />
       <View style={styles.resend}>
         <ResendButton
           key={resendAt}

@@ -48,7 +48,7 @@ export function PhoneForm({ signIn, initialPhone }: PhoneFormProps): ReactElemen
     signIn.clearError();
   }
 
-  function submit(): void {
+  function submitPhone(): void {
     void handleSubmit(
       ({ phone }) => signIn.requestCode(phone),
       () => haptics.play('error'),
@@ -62,7 +62,7 @@ export function PhoneForm({ signIn, initialPhone }: PhoneFormProps): ReactElemen
         placeholder={maskNationalDigits(exampleNumber)}
         value={field.value}
         onChangeText={handleChange}
-        onSubmitEditing={submit}
+        onSubmitEditing={submitPhone}
         error={fieldState.invalid ? t('phone.incomplete', { exampleNumber }) : null}
         inputMode="tel"
         autoComplete="tel"
@@ -78,7 +78,7 @@ export function PhoneForm({ signIn, initialPhone }: PhoneFormProps): ReactElemen
           }
         />
       )}
-      <Button label={t('phone.submit')} isLoading={signIn.isRequesting} onPress={submit} />
+      <Button label={t('phone.submit')} isLoading={signIn.isRequesting} onPress={submitPhone} />
     </>
   );
 }

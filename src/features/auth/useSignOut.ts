@@ -4,7 +4,7 @@ import { useServices } from '@/services/ServicesContext';
 export function useSignOut(): () => void {
   const { session } = useServices();
   return () => {
-    // A token that could not be deleted stays behind the PIN at the next launch.
+    // A token that could not be deleted is still protected by the PIN at the next launch.
     session
       .getState()
       .endSession('requested')

@@ -37,7 +37,7 @@ async function returnToForeground({ device }: EditorApp) {
   await act(() => device.lifecycle.setVisibility('foreground'));
 }
 
-describe('when the process dies under the camera', () => {
+describe('when the process is killed while the camera is open', () => {
   test('the pending photo lands on its finding once, with the fix from before the camera opened', async () => {
     const { app } = await openCamera('activityDestroyed');
     const restarted = await restartAtEditor(app, ({ device }) =>

@@ -36,7 +36,7 @@ test.each([
   expect(await loadCar(services, ONE_FAULT_CAR_NUMBER)).toEqual(cachedCar);
 });
 
-test('a car that the server no longer knows is not taken from the cache', async () => {
+test('a car that the server no longer has is not taken from the cache', async () => {
   const { api, services } = await startWithCachedCar();
   api.cars = [];
 

@@ -28,7 +28,7 @@ describe('the catalog', () => {
     return { ...app, inspectionId: inspection.id };
   }
 
-  async function search(query: string) {
+  async function searchCatalog(query: string) {
     await fireEvent.changeText(await screen.findByPlaceholderText('Code or name'), query);
   }
 
@@ -36,7 +36,7 @@ describe('the catalog', () => {
     'the query %j finds a fault, whose editor opens',
     async (query) => {
       const app = await openCatalog();
-      await search(query);
+      await searchCatalog(query);
       await pressButton(/Ladder broken/);
 
       expect(await screen.findByLabelText('Description')).toBeOnTheScreen();
@@ -58,7 +58,7 @@ describe('the catalog', () => {
 
   test('a query without a match says what to try', async () => {
     await openCatalog();
-    await search('propeller');
+    await searchCatalog('propeller');
 
     expect(screen.getByText('No such fault')).toBeOnTheScreen();
   });

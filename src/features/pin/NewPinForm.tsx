@@ -40,7 +40,7 @@ export function NewPinForm({
   const isConfirming = field === 'confirmation';
   const value = isConfirming ? confirmation : pin;
 
-  function restart(cause: typeof error): void {
+  function restartEntry(cause: typeof error): void {
     if (cause) device.haptics.play('error');
     reset();
     setField('pin');
@@ -51,7 +51,7 @@ export function NewPinForm({
     try {
       await access.setPin(pin);
     } catch {
-      restart('saveFailed');
+      restartEntry('saveFailed');
       return;
     }
     device.haptics.play('success');
@@ -64,7 +64,7 @@ export function NewPinForm({
   }
 
   function handleContinue(): void {
-    if (isConfirming) void handleSubmit(savePin, () => restart('mismatch'))();
+    if (isConfirming) void handleSubmit(savePin, () => restartEntry('mismatch'))();
     else setField('confirmation');
   }
 
@@ -89,7 +89,7 @@ export function NewPinForm({
         onPress: handleContinue,
       }}
       footerAction={
-        isConfirming ? { label: t('startOver'), onPress: () => restart(null) } : footerAction
+        isConfirming ? { label: t('startOver'), onPress: () => restartEntry(null) } : footerAction
       }
     />
   );

@@ -13,7 +13,7 @@ export function storeRecordingMarker({ repositories }: Services, userId: string)
   return repositories.keyValues.setValue(getMarkerKey(userId), true);
 }
 
-/** Never rejects: a marker that stays behind causes at most a needless report. */
+/** Never rejects: an undeleted marker causes at most a needless report. */
 export function deleteRecordingMarker({ repositories }: Services, userId: string): Promise<void> {
   return repositories.keyValues.deleteValue(getMarkerKey(userId)).catch(() => undefined);
 }

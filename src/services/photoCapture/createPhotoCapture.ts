@@ -44,7 +44,7 @@ export function createPhotoCapture(services: CoreServices): PhotoCapture {
     return state;
   }
 
-  function fail(failure: CaptureFailure, target: PhotoTarget): void {
+  function setFailure(failure: CaptureFailure, target: PhotoTarget): void {
     setState({ phase: 'failed', failure, target });
   }
 
@@ -103,7 +103,7 @@ export function createPhotoCapture(services: CoreServices): PhotoCapture {
   async function requestRetake(capture: PendingCapture): Promise<void> {
     if (openCapture !== capture || hasRequestedRetake) return;
     hasRequestedRetake = true;
-    fail('interrupted', capture);
+    setFailure('interrupted', capture);
     await deletePendingCapture(keyValues, capture);
     void pollPendingResult(capture, LATE_RESULT_TIMEOUT_MS);
   }
@@ -139,9 +139,9 @@ export function createPhotoCapture(services: CoreServices): PhotoCapture {
       permission === 'granted' ? await services.location.requestFix().catch(() => null) : null;
     const isCancelled = store.getState() !== locatingState;
     if (isCancelled) return;
-    if (permission === 'denied') return fail('permissionDenied', target);
-    if (permission === 'blocked') return fail('permissionBlocked', target);
-    if (!fix) return fail('locationUnavailable', target);
+    if (permission === 'denied') return setFailure('permissionDenied', target);
+    if (permission === 'blocked') return setFailure('permissionBlocked', target);
+    if (!fix) return setFailure('locationUnavailable', target);
 
     const photoId = crypto.createUuid();
     const takenAt = getTimestamp(clock);

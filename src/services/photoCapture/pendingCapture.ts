@@ -42,7 +42,7 @@ export function storePendingCapture(
   return keyValues.setValue(getCaptureKey(capture.userId), capture);
 }
 
-/** Never rejects: a marker that stays behind causes at most a needless retake request. */
+/** Never rejects: an undeleted marker causes at most a needless retake request. */
 export function deletePendingCapture(
   keyValues: KeyValueRepository,
   { userId }: PendingCapture,

@@ -52,7 +52,7 @@ test('does not rewrite an unchanged catalog after a restart', async () => {
   expect(replaceStations).not.toHaveBeenCalled();
 });
 
-test('knows the time and size of the last download after an offline restart', async () => {
+test('restores the time and size of the last download after an offline restart', async () => {
   const app = await startAppOnFakeTimers();
   const { updatedAt, carsUpdatedAt, sizeBytes } = app.services.sync.catalogStore.getState();
   app.device.network.setConnected(false);
