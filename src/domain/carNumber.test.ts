@@ -31,8 +31,8 @@ test.each([
   expect(validateCarNumber(extractCarNumber(text))).toBe(expectedError);
 });
 
-test('detects every single mistyped digit', () => {
-  fc.assert(
+test('detects every single mistyped digit', async () => {
+  await fc.assert(
     fc.property(
       fc.stringMatching(/^\d{7}$/),
       fc.nat(7),
