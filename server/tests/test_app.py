@@ -28,7 +28,7 @@ def test_readiness_fails_without_redis(anonymous_client, gateways):
     assert get_error(anonymous_client.get("/health/ready")) == (503, "service_unavailable")
 
 
-def test_without_postgresql_the_server_is_alive_but_answers_503(environment, gateways, client):
+def test_without_postgresql_the_server_is_live_but_returns_503(environment, gateways, client):
     environment["DATABASE_URL"] = f"postgresql://postgres@{HOST}:{find_free_port()}/absent"
     offline_client = create_app(environment, gateways).test_client()
     headers = {"Authorization": f"Bearer {client.token}"}

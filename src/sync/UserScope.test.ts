@@ -80,7 +80,7 @@ test.each(['requested', 'pinAttemptsExhausted'])(
   },
 );
 
-test('a 401 ends the session, and the queue goes on after the next sign-in', async () => {
+test('a 401 ends the session, and the queue resumes after the next sign-in', async () => {
   const app = await startAppOnFakeTimers();
   app.api.revokeTokens();
 

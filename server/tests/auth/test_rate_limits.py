@@ -11,7 +11,7 @@ OTHER_PHONE = build_employee(1)["phone"]
 
 @pytest.mark.environment(SMS_RESEND_SECONDS="60")
 class TestResendWait:
-    def test_an_early_request_is_told_how_long_to_wait(self, clock, anonymous_client):
+    def test_an_early_request_gets_the_remaining_wait(self, clock, anonymous_client):
         assert anonymous_client.request_code(PHONE).json() == {"resendAfterSeconds": 60}
         clock.shift(timedelta(seconds=20))
 

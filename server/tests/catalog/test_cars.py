@@ -28,7 +28,7 @@ def test_a_car_missing_from_the_mirror_is_fetched_from_accounting(client, compan
     assert client.get(f"/cars/{OTHER_NUMBER}").json()["number"] == OTHER_NUMBER
 
 
-def test_a_car_that_accounting_does_not_know_is_a_404(client):
+def test_a_car_that_accounting_does_not_have_is_a_404(client):
     assert get_error(client.get(f"/cars/{OTHER_NUMBER}")) == (404, "car_not_found")
 
 

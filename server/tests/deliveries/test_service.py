@@ -17,7 +17,7 @@ def test_a_delivery_records_accountings_reference(clock, client, inspection_id, 
     assert datetime.fromisoformat(delivery["deliveredAt"]) == datetime.now(UTC)
 
 
-def test_only_the_author_is_told_of_the_outcome(inspection_id, run_task, gateways):
+def test_only_the_author_is_notified_of_the_outcome(inspection_id, run_task, gateways):
     run_task(deliver_conclusions)
 
     assert gateways.live_updates.updates == [("delivery", inspection_id, "E-0")]
@@ -77,7 +77,7 @@ def test_a_retry_waits_until_it_is_due(clock, inspection_id, company, run_task):
     assert company.conclusion_requests == []
 
 
-def test_a_conclusion_that_keeps_failing_does_not_hold_up_a_later_one(
+def test_a_conclusion_that_keeps_failing_does_not_block_a_later_one(
     clock, client, inspection_id, company, run_task
 ):
     company.intercept_request = lambda: ("", 500) if request.json["id"] == inspection_id else None

@@ -60,7 +60,7 @@ def test_a_body_that_is_not_an_object_is_refused(client, body):
     assert get_error(response) == (422, "invalid_request")
 
 
-def test_a_refusal_does_not_use_up_the_key(client):
+def test_a_refusal_does_not_consume_the_key(client):
     conclusion = build_conclusion()
     assert client.send_inspection(conclusion | {"action": "changeRepair"}).status_code == 422
 
@@ -89,7 +89,7 @@ def test_of_parallel_different_bodies_exactly_one_is_accepted(client):
     assert len({response.json()["serverRef"] for response in responses}) == 1
 
 
-def test_another_user_under_an_accepted_key_is_not_told_the_reference(client, other_client):
+def test_another_user_under_an_accepted_key_gets_no_reference(client, other_client):
     conclusion = build_conclusion()
     client.send_inspection(conclusion)
 

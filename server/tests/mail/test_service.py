@@ -98,7 +98,9 @@ def test_mail_is_sent_once_smtp_is_back(clock, client, company, collect_mail):
     assert len(collect_mail("dispatch")) == 1
 
 
-def test_operations_is_told_of_each_refusal(client, company, run_task, run_command, collect_mail):
+def test_operations_is_notified_of_each_refusal(
+    client, company, run_task, run_command, collect_mail
+):
     conclusion = build_conclusion()
     client.send_inspection(conclusion)
     for text in ("First reason", "Second reason"):
@@ -109,7 +111,7 @@ def test_operations_is_told_of_each_refusal(client, company, run_task, run_comma
         assert text in collect_mail("operations")[-1].get_content()
 
 
-def test_operations_is_told_once_when_a_delivery_is_an_hour_old(
+def test_operations_is_notified_once_when_a_delivery_is_an_hour_old(
     clock, client, company, run_task, collect_mail
 ):
     client.send_inspection(build_conclusion())

@@ -34,7 +34,7 @@ test.each([
   ['a reconnection', ({ api }) => api.liveUpdates.setConnected(true)],
   ['a push message', ({ device }, id) => device.push.emitMessage({ kind: 'delivery', id })],
   ['5 minutes without a socket', () => advanceTime(5 * millisecondsInMinute)],
-])('catches up on a missed update after %s', async (_trigger, runTrigger) => {
+])('fetches a missed update after %s', async (_trigger, runTrigger) => {
   const app = await startAppOnFakeTimers();
   const { id } = await sendNewInspection(app);
   app.api.liveUpdates.setConnected(false);
@@ -46,7 +46,7 @@ test.each([
   expect((await readInspection(app, id)).delivery).toMatchObject(DELIVERED);
 });
 
-test('stops asking about a delivered inspection', async () => {
+test('stops polling a delivered inspection', async () => {
   const app = await startAppOnFakeTimers();
   app.api.setDelivery((await sendNewInspection(app)).id, DELIVERED);
   await advanceTime();
@@ -57,7 +57,7 @@ test('stops asking about a delivered inspection', async () => {
   expect(listRequests(app.api, 'GET /inspections')).toEqual([]);
 });
 
-test('asks about at most 100 inspections in one request', async () => {
+test('polls at most 100 inspections in one request', async () => {
   const app = await startAppOnFakeTimers();
   for (let count = 0; count < 101; count++)
     await storeInspection(app, { ...buildInspection(), status: 'sent' });

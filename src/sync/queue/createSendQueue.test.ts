@@ -104,7 +104,7 @@ describe('several inspections', () => {
     });
   });
 
-  test('an upload that keeps stalling does not hold up the others', async () => {
+  test('an upload that keeps stalling does not block the others', async () => {
     const app = await startAppOnFakeTimers();
     const inspections = await queueThreeOffline(app);
     const [photo] = listPhotos(inspections[0]);
