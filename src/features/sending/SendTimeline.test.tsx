@@ -157,6 +157,16 @@ describe('after a refusal by accounting', () => {
     expect(screen.queryByText('Conclusion formed')).not.toBeOnTheScreen();
   });
 
+  test('the correction shows why accounting refused the original', async () => {
+    const app = await startAppOnFakeTimers();
+    await renderOverview(app, await sendAndRefuse(app));
+
+    await pressButton('Correct and resend');
+
+    expect(await screen.findByText('Correcting a refused conclusion')).toBeOnTheScreen();
+    expect(screen.getByText('The detachment is closed.')).toBeOnTheScreen();
+  });
+
   test('offers the existing correction in place of a second one', async () => {
     const app = await startAppOnFakeTimers();
     const refused = await sendAndRefuse(app);

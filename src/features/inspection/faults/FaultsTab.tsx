@@ -8,6 +8,7 @@ import { isExtraFault } from '@/domain/finding';
 import type { Finding } from '@/domain/finding';
 import type { Inspection } from '@/domain/inspection';
 import { PhotoSection } from '@/features/camera/PhotoSection';
+import { CorrectionNotice } from '@/features/sending/CorrectionNotice';
 import { SendTimeline } from '@/features/sending/SendTimeline';
 import { Banner } from '@/shared/components/Banner';
 import { Card } from '@/shared/components/Card';
@@ -43,7 +44,7 @@ function FaultList({ inspection, isReadOnly }: FaultListProps): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
   const scrollProps = useTabScrollProps();
-  const { id: inspectionId, car, findings } = inspection;
+  const { id: inspectionId, car, findings, correctedInspectionId } = inspection;
   const { startRefresh, isRefreshing, changes, dismissChanges } = useRefreshCar(
     inspectionId,
     car.number,
@@ -76,6 +77,9 @@ function FaultList({ inspection, isReadOnly }: FaultListProps): ReactElement {
       )}
       <SendTimeline inspectionId={inspectionId} onRefreshCar={startRefresh} />
       {inspection.concludedAt !== null && <DecisionSummaryCard inspection={inspection} />}
+      {!isReadOnly && correctedInspectionId !== null && (
+        <CorrectionNotice refusedId={correctedInspectionId} />
+      )}
       {!isReadOnly && <CachedRecordBanner {...refreshProps} />}
       {reportedFindings.length > 0 ? (
         <SectionHeader title={t('faults.reported')} />
