@@ -14,6 +14,9 @@ export const PAGE_SIZE = 30;
 /** Sent inspections accumulate for years, so counting stops here to keep its cost constant. */
 export const MAX_STATUS_COUNT = 100;
 
+/** More than an inspector completes while one car stays detached nearby. */
+const RECENT_INSPECTION_COUNT = 200;
+
 export interface InspectionSummary
   extends Pick<Inspection, 'id' | 'status' | 'stationName' | 'updatedAt'>, FaultProgress {
   carNumber: string;
@@ -28,6 +31,12 @@ export interface InspectionFilter {
 
 export type StatusCounts = Record<InspectionStatus, number>;
 
+export interface DetachmentStatus {
+  carNumber: string;
+  detachedAt: string;
+  status: InspectionStatus;
+}
+
 export interface InspectionListRepository {
   /** One page: failed inspections first, then the most recently updated. */
   listInspections(
@@ -37,6 +46,8 @@ export interface InspectionListRepository {
   ): Promise<InspectionSummary[]>;
   /** Each count is at most `MAX_STATUS_COUNT`. */
   countByStatus(userId: string): Promise<StatusCounts>;
+  /** Of the first `RECENT_INSPECTION_COUNT` inspections, in the order of `listInspections`. */
+  listDetachmentStatuses(userId: string): Promise<DetachmentStatus[]>;
 }
 
 export function createInspectionListRepository({
@@ -85,5 +96,19 @@ export function createInspectionListRepository({
         }
         return counts;
       }),
+
+    listDetachmentStatuses: (userId) =>
+      runExclusive(() =>
+        orm
+          .select({
+            carNumber,
+            detachedAt: sql<string>`${inspections.content} ->> '$.car.detachedAt'`,
+            status,
+          })
+          .from(inspections)
+          .where(eq(inspections.userId, userId))
+          .orderBy(desc(IS_FAILED), desc(updatedAt))
+          .limit(RECENT_INSPECTION_COUNT),
+      ),
   };
 }

@@ -9,10 +9,12 @@ import {
   findOverview,
   lookUpCar,
   openLookup,
+  showLookup,
   typeDigits,
 } from '@dev/testing/carLookup';
 import { pressButton } from '@dev/testing/interactions';
-import { ONE_FAULT_CAR_NUMBER } from '@dev/testing/sampleData';
+import { buildInspection, getSampleCar, ONE_FAULT_CAR_NUMBER } from '@dev/testing/sampleData';
+import { startSignedInApp, storeInspection } from '@dev/testing/testServices';
 
 const NEARBY_ROW_NAME = /^\d{4} \d{4}/;
 
@@ -96,6 +98,30 @@ describe('nearby cars', () => {
     expect(await screen.findByRole('button', { name: NEARBY_ROW_NAME })).toHaveTextContent(
       /Saved.*Gondola · Taiga depot · 102, 107, 540.*Just now/,
     );
+  });
+
+  test('a car that the user has inspected shows the status of that inspection', async () => {
+    const app = await openLookup();
+
+    await act(() => storeInspection(app, { ...buildInspection(), status: 'sent' }));
+
+    expect(await screen.findByRole('button', { name: /^5373 6211.*Sent/ })).toBeVisible();
+  });
+
+  test.each([
+    [
+      'an earlier detachment',
+      buildInspection({ ...getSampleCar(), detachedAt: '2026-03-01T08:00:00Z' }),
+    ],
+    ['another user', buildInspection(undefined, 'user-03862')],
+  ])('an inspection of %s gives the car no status', async (_case, inspection) => {
+    const app = await startSignedInApp();
+    await app.services.sync.refreshAll();
+    await storeInspection(app, inspection);
+
+    await showLookup(app);
+
+    expect(await screen.findByRole('button', { name: /^5373 6211.*Saved/ })).toBeVisible();
   });
 
   test.each([

@@ -4,11 +4,13 @@ import { View } from 'react-native';
 
 import { STATION_RADIUS_METERS } from '@/domain/geography';
 import { Card } from '@/shared/components/Card';
+import { InspectionStatusPill } from '@/shared/components/InspectionStatusPill';
 import { Pill } from '@/shared/components/Pill';
 import { Text } from '@/shared/components/Text';
 import { useFormat } from '@/shared/hooks/useFormat';
 import { createStyles } from '@/shared/theme/createStyles';
 
+import { useInspectionStatus } from './useInspectionStatus';
 import type { NearbyCar } from './useNearbyCars';
 
 interface NearbyCarRowProps {
@@ -20,6 +22,7 @@ export function NearbyCarRow({ car, onPress }: NearbyCarRowProps): ReactElement 
   const { t } = useTranslation('carLookup');
   const format = useFormat();
   const styles = useStyles();
+  const status = useInspectionStatus(car);
   const { fetchedAt, distanceMeters } = car;
   // No-break spaces keep the codes on one line.
   const faultCodes = car.faults.map(({ code }) => code).join(',\u00A0') || t('nearby.noFaults');
@@ -36,7 +39,11 @@ export function NearbyCarRow({ car, onPress }: NearbyCarRowProps): ReactElement 
             </Text>
           )}
         </View>
-        <Pill tone="green" icon="download" label={t('nearby.saved')} />
+        {status ? (
+          <InspectionStatusPill status={status} />
+        ) : (
+          <Pill tone="green" icon="download" label={t('nearby.saved')} />
+        )}
       </View>
       <View style={styles.details}>
         <Text variant="caption" tone="secondary" style={styles.summary}>
