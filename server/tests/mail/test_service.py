@@ -60,6 +60,17 @@ def test_dispatch_gets_one_summary_of_a_conclusion(client, collect_mail):
     ]
 
 
+def test_the_summary_of_a_correction_names_the_conclusion_it_replaces(client, collect_mail):
+    original = build_conclusion()
+    original_ref = client.send_inspection(original).json()["serverRef"]
+    collect_mail("dispatch")
+    client.send_inspection(build_conclusion(correctedInspectionId=original["id"]))
+
+    _, mail = collect_mail("dispatch")
+
+    assert f"Replaces: {original_ref}" in mail.get_content().splitlines()
+
+
 def test_a_reading_is_not_rounded(client, collect_mail):
     finding = build_finding(measurements=[{"templateId": "flange", "value": 23.456789}])
     client.send_inspection(build_conclusion(findings=[finding]))

@@ -8,6 +8,7 @@ from sqlalchemy.dialects.postgresql import insert
 from wheeltap.database import db
 from wheeltap.deliveries.models import Delivery
 from wheeltap.gateways import get_gateways
+from wheeltap.inspections.models import Inspection
 from wheeltap.inspections.rules import find_contradictions
 from wheeltap.inspections.schemas import ConclusionSchema
 from wheeltap.mail.models import MailKind, MailMessage
@@ -37,12 +38,14 @@ def enqueue_mail(inspection_id: UUID, kind: MailKind) -> None:
 def _send_message(message: MailMessage) -> None:
     inspection = message.inspection
     conclusion = ConclusionSchema().load(inspection.conclusion)
+    corrected_id = conclusion["corrected_inspection_id"]
     subject = _SUBJECTS[message.kind].format(
         car_number=inspection.car_number, server_ref=inspection.server_ref
     )
     body = _templates.get_template(f"{message.kind}.txt").render(
         inspection=inspection,
         conclusion=conclusion,
+        corrected_inspection=db.session.get(Inspection, corrected_id) if corrected_id else None,
         contradictions=list(find_contradictions(conclusion)),
         delivery=db.session.get_one(Delivery, inspection.id),
     )
