@@ -3,7 +3,8 @@ import type { Page } from '@playwright/test';
 
 import { readLastSmsCode } from './support/company';
 import { test } from './support/fixtures';
-import { launchApp, launchSignedIn, relaunchApp, restartApp, typePin } from './support/launch';
+import { typeDigits } from './support/interactions';
+import { launchApp, launchSignedIn, relaunchApp, restartApp } from './support/launch';
 import { registerPhone, submitNewPin, submitPhone } from './support/signIn';
 
 const RELEASE_NOTE = 'Save the conclusion as a PDF to print or forward.';
@@ -44,7 +45,7 @@ test('acceptance 2: the PIN set at first sign-in opens Home after a restart', as
   await relaunchApp(page);
   await expect(page.getByText('Enter your PIN')).toBeVisible();
   await expect(getButton(page, 'New inspection')).toBeHidden();
-  await typePin(page, '1234');
+  await typeDigits(page, '1234');
 
   await expect(getButton(page, 'New inspection')).toBeVisible();
 });

@@ -12,15 +12,11 @@ import { applyEdits } from '@dev/testing/sampleData';
 import { buildConfirmedInspection, buildDetailedInspection } from '@dev/testing/sampleInspections';
 
 import { startInspection } from './support/carLookup';
-import {
-  chooseOption,
-  decideAndSend,
-  openSeededInspection,
-  tapButton,
-  waitForDelivery,
-} from './support/decision';
+import { decideAndSend, waitForDelivery } from './support/decision';
 import { test } from './support/fixtures';
+import { pressButton, pressRadio } from './support/interactions';
 import { launchSignedIn } from './support/launch';
+import { openSeededInspection } from './support/seedInspection';
 
 const NO_FAULT_CAR_NUMBER = '61047296';
 
@@ -33,14 +29,14 @@ test('acceptance 7: 1.5 km from every station, Station/depot is blank and Send i
   await startInspection(page, NO_FAULT_CAR_NUMBER);
   await expect(page.getByText('Enter station/depot')).toBeVisible();
 
-  await tapButton(page, 'Decision');
-  await chooseOption(page, 'Reject transfer');
-  await tapButton(page, 'Send');
+  await pressButton(page, 'Decision');
+  await pressRadio(page, 'Reject transfer');
+  await pressButton(page, 'Send');
   const missingItems = page.getByRole('dialog', { name: 'Before you send' });
   await missingItems.getByRole('button', { name: 'Station/depot' }).click();
   await page.getByRole('dialog').getByRole('button', { name: 'Taiga depot' }).click();
   await expect(page.getByRole('dialog')).toBeHidden();
-  await tapButton(page, 'Send');
+  await pressButton(page, 'Send');
 
   expect(await waitForDelivery(page)).toMatchObject({
     stationName: 'Taiga depot',
@@ -58,9 +54,9 @@ test('acceptance 12: the assigned repair type is rejected, and another type reac
 }) => {
   await launchSignedIn(page, session);
   await openSeededInspection(page, buildConfirmedInspection());
-  await tapButton(page, 'Decision');
-  await chooseOption(page, 'Confirm transfer');
-  await chooseOption(page, 'Change repair type');
+  await pressButton(page, 'Decision');
+  await pressRadio(page, 'Confirm transfer');
+  await pressRadio(page, 'Change repair type');
   const sheet = page.getByRole('dialog', { name: 'New repair type' });
   const assignedType = sheet.getByRole('radio', { name: 'Current repair' });
 
@@ -70,7 +66,7 @@ test('acceptance 12: the assigned repair type is rejected, and another type reac
   await expect(assignedType).not.toBeChecked();
 
   await sheet.getByRole('radio', { name: 'Depot repair' }).click();
-  await tapButton(page, 'Send');
+  await pressButton(page, 'Send');
   expect(await waitForDelivery(page)).toMatchObject({
     transferVerdict: 'confirm',
     action: 'changeRepair',
@@ -87,13 +83,13 @@ test('a sorting reaches accounting with its summary and acknowledged contradicti
   const summary = 'Выщербина <64 мм> & "лестница"\nRepaired on the spot.';
   await launchSignedIn(page, session);
   await openSeededInspection(page, buildDetailedInspection());
-  await tapButton(page, 'Decision');
-  await chooseOption(page, 'Reject transfer');
-  await chooseOption(page, 'Start sorting');
+  await pressButton(page, 'Decision');
+  await pressRadio(page, 'Reject transfer');
+  await pressRadio(page, 'Start sorting');
   await page.getByRole('textbox', { name: 'Summary' }).fill(summary);
 
-  await tapButton(page, 'Send');
-  await tapButton(page, 'Send anyway');
+  await pressButton(page, 'Send');
+  await pressButton(page, 'Send anyway');
 
   expect(await waitForDelivery(page)).toMatchObject({
     transferVerdict: 'reject',
@@ -107,13 +103,13 @@ test('a sorting reaches accounting with its summary and acknowledged contradicti
 test('two acknowledged contradictions reach accounting', async ({ page, session }) => {
   await launchSignedIn(page, session);
   await openSeededInspection(page, buildConfirmedInspection());
-  await tapButton(page, 'Decision');
-  await chooseOption(page, 'Reject transfer');
-  await chooseOption(page, 'Change repair type');
-  await chooseOption(page, 'Capital repair');
+  await pressButton(page, 'Decision');
+  await pressRadio(page, 'Reject transfer');
+  await pressRadio(page, 'Change repair type');
+  await pressRadio(page, 'Capital repair');
 
-  await tapButton(page, 'Send');
-  await tapButton(page, 'Send anyway');
+  await pressButton(page, 'Send');
+  await pressButton(page, 'Send anyway');
 
   expect(await waitForDelivery(page)).toMatchObject({
     newRepairType: 'capital',

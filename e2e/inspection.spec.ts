@@ -10,6 +10,7 @@ import {
 
 import { startInspection } from './support/carLookup';
 import { test } from './support/fixtures';
+import { setNetworkConnected } from './support/interactions';
 import { launchSignedIn, restartApp } from './support/launch';
 import { seedInspection } from './support/seedInspection';
 
@@ -51,7 +52,7 @@ test('a nearby car starts offline in one tap, and its equipment edits survive a 
 }) => {
   await launchSignedIn(page, session);
   await waitForCatalogs(page);
-  await page.evaluate(() => window.wheeltapDev.device.network.setConnected(false));
+  await setNetworkConnected(page, false);
 
   await page.getByRole('button', { name: 'New inspection' }).click();
   await page.getByRole('button', { name: /^6243 8718/ }).click();

@@ -7,9 +7,10 @@ import { ONE_FAULT_CAR_NUMBER } from '@dev/testing/sampleData';
 
 import { startInspection } from './support/carLookup';
 import { readLastSmsCode } from './support/company';
-import { decideAndSend, tapButton, waitForDelivery } from './support/decision';
+import { decideAndSend, waitForDelivery } from './support/decision';
 import { confirmFindingInEditor } from './support/finding';
 import { test } from './support/fixtures';
+import { pressButton } from './support/interactions';
 import { launchApp, launchSignedIn, PIN } from './support/launch';
 import { registerPhone, submitNewPin, submitPhone } from './support/signIn';
 
@@ -25,7 +26,7 @@ async function signInByPhone(page: Page) {
   await submitNewPin(page, PIN);
   await submitNewPin(page, PIN);
   await page.getByRole('dialog').getByRole('button', { name: 'Continue' }).click();
-  await tapButton(page, 'Allow location access');
+  await pressButton(page, 'Allow location access');
 }
 
 test('an inspection goes from a fresh install to accounting, with its photo', async ({
@@ -36,7 +37,7 @@ test('an inspection goes from a fresh install to accounting, with its photo', as
   await signInByPhone(page);
 
   await startInspection(page, ONE_FAULT_CAR_NUMBER);
-  await tapButton(page, /^102 Thin flange/);
+  await pressButton(page, /^102 Thin flange/);
   await confirmFindingInEditor(page, { reading: '23,5' });
   await decideAndSend(page, 'confirm');
 
@@ -81,9 +82,9 @@ test(`a one-fault car goes from Home to Queued in at most ${MAX_TAP_COUNT} taps`
     return counter;
   });
 
-  await tapButton(page, 'New inspection');
-  await tapButton(page, /^5373\s6211/);
-  await tapButton(page, /^102 Thin flange/);
+  await pressButton(page, 'New inspection');
+  await pressButton(page, /^5373\s6211/);
+  await pressButton(page, /^102 Thin flange/);
   await page.getByRole('textbox', { name: 'Flange thickness' }).click();
   await page.keyboard.type('23,5');
   await confirmFindingInEditor(page);

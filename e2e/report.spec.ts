@@ -12,16 +12,13 @@ import {
   markAsSent,
 } from '@dev/testing/sampleInspections';
 
-import {
-  decideAndSend,
-  openSeededInspection,
-  tapButton,
-  waitForDelivery,
-} from './support/decision';
+import { decideAndSend, waitForDelivery } from './support/decision';
 import { addPhotoWithCamera } from './support/finding';
 import { test } from './support/fixtures';
+import { pressButton } from './support/interactions';
 import { launchSignedIn } from './support/launch';
 import { printReport, sharePdf } from './support/report';
+import { openSeededInspection } from './support/seedInspection';
 
 const MAX_HTML_BYTES = 5_000_000;
 
@@ -135,7 +132,7 @@ test('a Russian draft prints in Russian, marked as not sent on every page', asyn
   );
   await launchSignedIn(page, session);
   await openSeededInspection(page, inspection);
-  await tapButton(page, 'Report preview');
+  await pressButton(page, 'Report preview');
   await page.evaluate(() => window.wheeltapDev.services.settings.setState({ language: 'ru' }));
 
   const { html } = await sharePdf(page, 'Сохранить PDF');
@@ -187,7 +184,7 @@ test('a photo with a 90-degree orientation tag is upright in the PDF', async ({
   }, ROTATED_EXIF_SEGMENT);
   await openSeededInspection(page, buildManyFaultInspection(0));
   await addPhotoWithCamera(page);
-  await tapButton(page, 'Report preview');
+  await pressButton(page, 'Report preview');
 
   const { html } = await sharePdf(page);
 

@@ -2,13 +2,10 @@ import { expect } from '@playwright/test';
 
 import { decideAndSend, waitForDelivery } from './support/decision';
 import { test } from './support/fixtures';
+import { setNetworkConnected } from './support/interactions';
 import { launchSignedIn, relaunchApp } from './support/launch';
-import {
-  openInspection,
-  refuseNextDelivery,
-  seedReadyInspection,
-  setNetworkConnected,
-} from './support/sending';
+import { openInspection } from './support/seedInspection';
+import { refuseNextDelivery, seedReadyInspection } from './support/sending';
 
 test('acceptance 9: an inspection sent in airplane mode is queued, then sent when the network returns', async ({
   page,
@@ -29,7 +26,7 @@ test('acceptance 9: an inspection sent in airplane mode is queued, then sent whe
   expect(conclusion.findings[0]?.photos).toHaveLength(3);
 });
 
-test('the queue sends behind the PIN screen', async ({ page, session }) => {
+test('the queue sends while the app is locked', async ({ page, session }) => {
   await launchSignedIn(page, session);
   await openInspection(page, await seedReadyInspection(page));
   await setNetworkConnected(page, false);

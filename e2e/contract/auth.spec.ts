@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 
-import { describeError, requestSmsCode, test } from './fixtures';
+import { requestSmsCode } from '../support/api';
+import { describeError, test } from './fixtures';
 
 function getOtherCode(code: string) {
   return code === '000000' ? '000001' : '000000';

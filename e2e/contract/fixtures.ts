@@ -3,18 +3,12 @@ import { InMemoryApi } from '@dev/api/InMemoryApi';
 import { test as base } from '@playwright/test';
 import { create, type AxiosInstance } from 'axios';
 
-import type { Session, User } from '@/shared/api/types';
+import type { User } from '@/shared/api/types';
 
-import { createEmployee, readLastSmsCode, registerEmployees } from '../support/company';
-import { apiUrl } from '../support/stackUrls';
+import { createSession, serverApi, type Api } from '../support/api';
+import { createEmployee, registerEmployees } from '../support/company';
 
 export type ApiImplementation = 'server' | 'in-memory';
-
-export interface Api {
-  /** Sends no token, and resolves for every status. */
-  client: AxiosInstance;
-  readLastSmsCode(phone: string): Promise<string>;
-}
 
 export interface Inspector {
   /** Sends the inspector's token, and resolves for every status. */
@@ -43,23 +37,14 @@ function connectToInMemoryApi(employees: Employee[]): Api {
 
 async function connectToServer(employees: Employee[]): Promise<Api> {
   await registerEmployees(employees);
-  return {
-    client: create({ baseURL: apiUrl, proxy: false, validateStatus: null }),
-    readLastSmsCode,
-  };
-}
-
-export async function requestSmsCode(api: Api, phone: string) {
-  await api.client.post('/auth/sms/request', { phone });
-  return api.readLastSmsCode(phone);
+  return serverApi;
 }
 
 async function signIn(api: Api, { phone }: Employee): Promise<Inspector> {
-  const code = await requestSmsCode(api, phone);
-  const { data } = await api.client.post<Session>('/auth/sms/verify', { phone, code });
+  const { accessToken, user } = await createSession(api, phone);
   return {
-    client: api.client.create({ headers: { Authorization: `Bearer ${data.accessToken}` } }),
-    user: data.user,
+    client: api.client.create({ headers: { Authorization: `Bearer ${accessToken}` } }),
+    user,
   };
 }
 

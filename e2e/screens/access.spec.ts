@@ -5,7 +5,8 @@ import { SAMPLE_FIX, buildInspection, completeInspection } from '@dev/testing/sa
 
 import { readLastSmsCode } from '../support/company';
 import { test } from '../support/fixtures';
-import { launchApp, launchSignedIn, PIN, relaunchApp, typePin } from '../support/launch';
+import { typeDigits } from '../support/interactions';
+import { launchApp, launchSignedIn, PIN, relaunchApp } from '../support/launch';
 import { reviewState } from '../support/reviewState';
 import { seedInspection } from '../support/seedInspection';
 import { registerPhone, submitNewPin, submitPhone } from '../support/signIn';
@@ -15,7 +16,7 @@ async function reviewWhenShown(page: Page, text: string, name: string) {
   await reviewState(page, name);
 }
 
-function pressButton(page: Page, name: string) {
+function pressLastButton(page: Page, name: string) {
   return page.getByRole('button', { name }).last().click();
 }
 
@@ -64,8 +65,8 @@ test('sign-in refusals', async ({ page }) => {
     await reviewWhenShown(page, text, name);
   }
 
-  await pressButton(page, 'I have a code');
-  await pressButton(page, 'Sign in');
+  await pressLastButton(page, 'I have a code');
+  await pressLastButton(page, 'Sign in');
   await reviewWhenShown(page, 'Enter all 6 digits', 'sign-in-incomplete-code');
   await refuseRequests('verify', 400, 'expired');
   await page.getByLabel('Code from SMS').fill('481207');
@@ -78,9 +79,9 @@ test('PIN set-up and release notes', async ({ page, session }) => {
   await reviewWhenShown(page, 'Create a PIN', 'pin-setup');
 
   await submitNewPin(page, PIN);
-  await typePin(page, '12356');
+  await typeDigits(page, '12356');
   await reviewWhenShown(page, 'Repeat the PIN', 'pin-repeat');
-  await pressButton(page, 'Continue');
+  await pressLastButton(page, 'Continue');
   await reviewWhenShown(page, 'don’t match', 'pin-mismatch');
 
   await submitNewPin(page, PIN);
@@ -91,16 +92,16 @@ test('PIN set-up and release notes', async ({ page, session }) => {
 test('PIN entry', async ({ page, session }) => {
   await launchSignedIn(page, session);
   await relaunchApp(page);
-  await typePin(page, '00');
+  await typeDigits(page, '00');
   await reviewWhenShown(page, 'Enter your PIN', 'pin-entry');
 
-  await pressButton(page, 'Forgot PIN');
+  await pressLastButton(page, 'Forgot PIN');
   await reviewWhenShown(page, 'Forgot your PIN?', 'sign-in-forgot-pin');
-  await pressButton(page, 'Back to PIN');
+  await pressLastButton(page, 'Back to PIN');
 
-  await typePin(page, '0000'.repeat(4));
+  await typeDigits(page, '0000'.repeat(4));
   await reviewWhenShown(page, '1 attempt left', 'pin-last-attempt');
-  await typePin(page, '0000');
+  await typeDigits(page, '0000');
   await reviewWhenShown(page, 'Wrong PIN entered five times', 'sign-in-pin-attempts');
 });
 
@@ -134,9 +135,9 @@ test('release notes that load slowly and are missing', async ({ page, session })
   const response = Promise.withResolvers<void>();
   await page.route('**/release-notes?*', (route) => response.promise.then(() => route.continue()));
   await launchSignedIn(page, session, { appInfo: { version: '0.9.0' } });
-  await pressButton(page, 'Profile');
+  await pressLastButton(page, 'Profile');
 
-  await pressButton(page, 'What’s new');
+  await pressLastButton(page, 'What’s new');
   await reviewWhenShown(page, 'Loading', 'profile-release-notes-loading');
   response.resolve();
   await reviewWhenShown(page, 'There are no notes', 'profile-release-notes-empty');
@@ -144,7 +145,7 @@ test('release notes that load slowly and are missing', async ({ page, session })
 
 test('Profile', async ({ page, session }) => {
   await launchSignedIn(page, session);
-  await pressButton(page, 'Profile');
+  await pressLastButton(page, 'Profile');
   await reviewWhenShown(page, 'Employee ID', 'profile');
 
   for (const [row, text, name] of [
@@ -152,19 +153,19 @@ test('Profile', async ({ page, session }) => {
     ['Appearance', 'Follows the phone', 'profile-appearance'],
     ['What’s new', 'as a PDF', 'profile-release-notes'],
   ] as const) {
-    await pressButton(page, row);
+    await pressLastButton(page, row);
     await reviewWhenShown(page, text, name);
-    await pressButton(page, 'Close');
+    await pressLastButton(page, 'Close');
   }
 
-  await pressButton(page, 'Change PIN');
+  await pressLastButton(page, 'Change PIN');
   await reviewWhenShown(page, 'Current PIN', 'change-pin');
-  await typePin(page, PIN);
+  await typeDigits(page, PIN);
   await reviewWhenShown(page, 'New PIN', 'change-pin-new');
   await submitNewPin(page, '4321');
   await submitNewPin(page, '4321');
   await reviewWhenShown(page, 'PIN changed', 'change-pin-saved');
-  await pressButton(page, 'OK');
+  await pressLastButton(page, 'OK');
 
   await page.evaluate(() =>
     window.wheeltapDev.services.session.getState().endSession('unauthorized'),
@@ -185,15 +186,15 @@ test('signing out offline with a queued inspection', async ({ page, session }) =
       }),
     [inspection.id, SAMPLE_FIX] as const,
   );
-  await pressButton(page, 'Profile');
+  await pressLastButton(page, 'Profile');
 
-  await pressButton(page, 'What’s new');
+  await pressLastButton(page, 'What’s new');
   await reviewWhenShown(page, 'aren’t on this phone yet', 'profile-release-notes-offline');
-  await pressButton(page, 'Close');
+  await pressLastButton(page, 'Close');
 
-  await pressButton(page, 'Sign out');
+  await pressLastButton(page, 'Sign out');
   await reviewWhenShown(page, '1 inspection is still queued', 'profile-sign-out');
-  await pressButton(page, 'Sign out anyway');
+  await pressLastButton(page, 'Sign out anyway');
   await submitPhone(page, session.phone);
   await reviewWhenShown(page, 'No network', 'sign-in-offline');
 });
@@ -203,13 +204,13 @@ test('start-up failures', async ({ page }) => {
   await reviewWhenShown(page, 'Couldn’t read your sign-in', 'startup-secure-store');
 
   await page.evaluate(() => window.wheeltapDev.device.sql.execute('PRAGMA user_version = 999'));
-  await pressButton(page, 'Try again');
+  await pressLastButton(page, 'Try again');
   await reviewWhenShown(page, 'Couldn’t open your inspections', 'startup-database');
 });
 
 test('a render error', async ({ page, session }) => {
   await launchSignedIn(page, session);
-  await pressButton(page, 'Profile');
+  await pressLastButton(page, 'Profile');
   await page.evaluate(() => {
     // React logs every error that a boundary catches.
     console.error = () => undefined;
@@ -218,7 +219,7 @@ test('a render error', async ({ page, session }) => {
     };
   });
 
-  await pressButton(page, 'Offline data');
+  await pressLastButton(page, 'Offline data');
 
   await reviewWhenShown(page, 'Something went wrong', 'crash');
 });

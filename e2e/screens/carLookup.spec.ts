@@ -4,8 +4,8 @@ import type { Page } from '@playwright/test';
 import { FIX_TIMEOUT_MS } from '@/domain/fix';
 import { buildInspection, getSampleCar } from '@dev/testing/sampleData';
 
-import { typeCarNumber } from '../support/carLookup';
 import { test } from '../support/fixtures';
+import { setNetworkConnected, typeDigits } from '../support/interactions';
 import { launchSignedIn } from '../support/launch';
 import { reviewState } from '../support/reviewState';
 import { seedInspection } from '../support/seedInspection';
@@ -29,12 +29,12 @@ test('car lookup: typing a number', async ({ page, session }) => {
   await pasteText(page, 'No number here');
   await reviewState(page, 'carLookup-clipboard');
 
-  await typeCarNumber(page, '62438');
+  await typeDigits(page, '62438');
   await page.getByRole('button', { name: 'Start inspection' }).click();
   await expect(page.getByRole('alert')).toContainText('8 digits');
   await reviewState(page, 'carLookup-wrong-length');
 
-  await typeCarNumber(page, '719');
+  await typeDigits(page, '719');
   await expect(page.getByRole('alert')).toContainText('check digit');
   await reviewState(page, 'carLookup-wrong-check-digit');
 
@@ -59,7 +59,7 @@ test('car lookup: failures', async ({ page, session }) => {
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
   await reviewState(page, 'carLookup-server-unavailable');
 
-  await page.evaluate(() => window.wheeltapDev.device.network.setConnected(false));
+  await setNetworkConnected(page, false);
   await lookUpCar(page, '24548885');
   await expect(page.getByText('Car data unavailable offline')).toBeVisible();
   await reviewState(page, 'carLookup-offline');

@@ -16,11 +16,11 @@ import {
   markAsSent,
 } from '@dev/testing/sampleInspections';
 
-import { chooseOption, openSeededInspection, tapButton } from '../support/decision';
 import { test } from '../support/fixtures';
+import { pressButton, pressRadio } from '../support/interactions';
 import { launchSignedIn, restartApp } from '../support/launch';
 import { reviewState } from '../support/reviewState';
-import { seedInspection } from '../support/seedInspection';
+import { openSeededInspection, seedInspection } from '../support/seedInspection';
 
 function scrollToHeading(page: Page, name: string) {
   return page.getByRole('heading', { name, exact: true }).evaluate((node) => node.scrollIntoView());
@@ -29,30 +29,30 @@ function scrollToHeading(page: Page, name: string) {
 test('deciding and sending', async ({ page, session }) => {
   await launchSignedIn(page, session);
   await openSeededInspection(page, buildConfirmedInspection());
-  await tapButton(page, 'Decision');
+  await pressButton(page, 'Decision');
   await reviewState(page, 'decision-undecided');
 
-  await chooseOption(page, 'Reject transfer');
-  await chooseOption(page, 'Change repair type');
+  await pressRadio(page, 'Reject transfer');
+  await pressRadio(page, 'Change repair type');
   await page.getByRole('dialog').getByRole('radio', { name: 'Current repair' }).click();
   await reviewState(page, 'decision-repair-type');
 
-  await chooseOption(page, 'Depot repair');
-  await tapButton(page, 'Draft from findings');
+  await pressRadio(page, 'Depot repair');
+  await pressButton(page, 'Draft from findings');
   await scrollToHeading(page, 'Action');
   await reviewState(page, 'decision-summary');
 
   await page.getByRole('textbox', { name: 'Summary' }).fill('The flange is worn.');
-  await tapButton(page, 'Draft from findings');
+  await pressButton(page, 'Draft from findings');
   await reviewState(page, 'decision-replace-summary');
-  await tapButton(page, 'Keep my text');
+  await pressButton(page, 'Keep my text');
 
   // `reviewState` cannot translate this dialog's message, which joins several texts.
   await page.evaluate(() => window.wheeltapDev.services.settings.setState({ language: 'ru' }));
-  await tapButton(page, 'Отправить');
+  await pressButton(page, 'Отправить');
   await expect(page.getByRole('alertdialog')).toBeVisible();
   await reviewState(page, 'decision-contradictions-ru');
-  await tapButton(page, 'Review decision');
+  await pressButton(page, 'Review decision');
 
   await page.evaluate(() => {
     const { lifecycle, location } = window.wheeltapDev.device;
@@ -60,11 +60,11 @@ test('deciding and sending', async ({ page, session }) => {
     lifecycle.setVisibility('background');
     lifecycle.setVisibility('foreground');
   });
-  await tapButton(page, 'Send');
+  await pressButton(page, 'Send');
   await reviewState(page, 'decision-contradictions');
 
   await page.clock.install();
-  await tapButton(page, 'Send anyway');
+  await pressButton(page, 'Send anyway');
   await expect(page.getByText('Finding your location…')).toBeVisible();
   await reviewState(page, 'decision-locating');
   await page.clock.fastForward(20_000);
@@ -82,28 +82,28 @@ test('an unfinished inspection', async ({ page, session }) => {
   );
   await launchSignedIn(page, session);
   await openSeededInspection(page, inspection);
-  await tapButton(page, 'Decision');
+  await pressButton(page, 'Decision');
   await reviewState(page, 'decision-pending');
 
-  await tapButton(page, 'Send');
+  await pressButton(page, 'Send');
   await reviewState(page, 'decision-missing-items');
 
-  await tapButton(page, /Transfer verdict/);
+  await pressButton(page, /Transfer verdict/);
   await expect(page.getByRole('radio', { name: 'Confirm transfer' })).toBeInViewport();
   await reviewState(page, 'decision-verdict-required');
 
-  await tapButton(page, 'Preview');
+  await pressButton(page, 'Preview');
   await reviewState(page, 'report-draft');
 
   await page.evaluate(() => window.wheeltapDev.device.pdf.setNextOutcome('failure'));
-  await tapButton(page, 'Save PDF');
+  await pressButton(page, 'Save PDF');
   await reviewState(page, 'report-pdf-failed');
 });
 
 test('a car without faults, on a full phone', async ({ page, session }) => {
   await launchSignedIn(page, session);
   await openSeededInspection(page, buildManyFaultInspection(0));
-  await tapButton(page, 'Decision');
+  await pressButton(page, 'Decision');
   await reviewState(page, 'decision-no-faults');
 
   await page.evaluate(() => {
@@ -111,7 +111,7 @@ test('a car without faults, on a full phone', async ({ page, session }) => {
     inspections.editInspection = () => Promise.reject(new Error('database or disk is full'));
   });
   await page.getByRole('textbox', { name: 'Summary' }).fill('No defect found.');
-  await tapButton(page, 'OK');
+  await pressButton(page, 'OK');
   await page.getByText('This text is not saved').scrollIntoViewIfNeeded();
   await reviewState(page, 'decision-summary-not-saved');
 });
@@ -119,7 +119,7 @@ test('a car without faults, on a full phone', async ({ page, session }) => {
 test('an inspection that is loading, unreadable or deleted', async ({ page, session }) => {
   await launchSignedIn(page, session);
   await openSeededInspection(page, buildConfirmedInspection());
-  await tapButton(page, 'Decision');
+  await pressButton(page, 'Decision');
 
   for (const [state, text] of [
     ['loading', 'Loading'],
@@ -147,7 +147,7 @@ test('a photo that is not saved', async ({ page, session }) => {
   );
   await launchSignedIn(page, session);
   await openSeededInspection(page, inspection);
-  await tapButton(page, 'Decision');
+  await pressButton(page, 'Decision');
   await page.evaluate(
     ([userId, inspectionId]) => {
       const { device, services } = window.wheeltapDev;
@@ -156,9 +156,9 @@ test('a photo that is not saved', async ({ page, session }) => {
     },
     [session.user.id, inspection.id] as const,
   );
-  await tapButton(page, 'OK');
+  await pressButton(page, 'OK');
 
-  await tapButton(page, 'Send');
+  await pressButton(page, 'Send');
 
   await expect(page.getByRole('dialog', { name: 'Before you send' })).toBeVisible();
   await reviewState(page, 'decision-unsaved-photo');
@@ -172,7 +172,7 @@ test('a failed inspection', async ({ page, session }) => {
   );
   await launchSignedIn(page, session);
   await openSeededInspection(page, { ...decided, status: 'failed', failure });
-  await tapButton(page, 'Decision');
+  await pressButton(page, 'Decision');
   await reviewState(page, 'decision-failed');
 });
 
@@ -194,7 +194,7 @@ test('a sent inspection and its report', async ({ page, session }) => {
   await restartApp(page);
   await reviewState(page, 'decision-read-only');
 
-  await tapButton(page, 'Preview');
+  await pressButton(page, 'Preview');
   await reviewState(page, 'report-sent');
   await scrollToHeading(page, 'Reported faults');
   await reviewState(page, 'report-findings');

@@ -15,15 +15,12 @@ import { addEarlierInspection, addEvidence, addExtraFault } from '@dev/testing/s
 
 import { openSeededFinding } from '../support/finding';
 import { test } from '../support/fixtures';
+import { pressButton } from '../support/interactions';
 import { launchSignedIn, restartApp } from '../support/launch';
 import { reviewState } from '../support/reviewState';
 import { seedInspection } from '../support/seedInspection';
 
 test.beforeEach(({ page, session }) => launchSignedIn(page, session));
-
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 async function reviewText(page: Page, text: string, stateName: string) {
   const element = page.getByText(text).filter({ visible: true }).first();

@@ -11,6 +11,7 @@ import {
 } from '@dev/testing/sampleData';
 
 import { test } from '../support/fixtures';
+import { setNetworkConnected } from '../support/interactions';
 import { launchSignedIn } from '../support/launch';
 import { reviewState } from '../support/reviewState';
 import { seedInspection } from '../support/seedInspection';
@@ -78,7 +79,7 @@ test('Home with warnings, and the offline data', async ({ page, session }) => {
   await expect(page.getByRole('progressbar')).toBeHidden();
   await reviewState(page, 'offline-data');
 
-  await page.evaluate(() => window.wheeltapDev.device.network.setConnected(false));
+  await setNetworkConnected(page, false);
   await page.getByRole('button', { name: 'Update now' }).click();
   await expect(page.getByRole('alertdialog')).toBeVisible();
   await reviewState(page, 'offline-data-update-failed');

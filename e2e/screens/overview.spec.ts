@@ -14,7 +14,6 @@ import {
   setFindingFields,
   setStation,
 } from '@/domain/inspectionEdits';
-import { formatCarNumber } from '@/shared/utils/textFormats';
 import {
   applyEdits,
   buildInspection,
@@ -28,13 +27,13 @@ import {
 } from '@dev/testing/sampleData';
 
 import { test } from '../support/fixtures';
+import { pressButton } from '../support/interactions';
 import { launchSignedIn } from '../support/launch';
 import { reviewState } from '../support/reviewState';
-import { seedInspection } from '../support/seedInspection';
+import { openSeededInspection } from '../support/seedInspection';
 
-async function openInspection(page: Page, inspection: Inspection) {
-  await seedInspection(page, inspection);
-  await page.getByText(formatCarNumber(inspection.car.number)).first().click();
+async function openOverview(page: Page, inspection: Inspection) {
+  await openSeededInspection(page, inspection);
   await expect(page.getByRole('tab', { name: 'Fault codes' })).toBeVisible();
 }
 
@@ -103,7 +102,7 @@ function buildOutdatedInspection(): Inspection {
 
 test('overview: a draft', async ({ page, session }) => {
   await launchSignedIn(page, session);
-  await openInspection(page, buildInspectionInProgress());
+  await openOverview(page, buildInspectionInProgress());
   await reviewState(page, 'overview-faults');
 
   await scrollToEnd(page.getByRole('button', { name: 'Delete inspection' }));
@@ -128,13 +127,13 @@ test('overview: a draft', async ({ page, session }) => {
   });
   await page.getByRole('textbox', { name: 'Brake shoe: note' }).fill('Second bogie, both sides');
   await reviewState(page, 'overview-storage-full');
-  await page.getByRole('button', { name: 'OK', exact: true }).click();
+  await pressButton(page, 'OK');
   await reviewState(page, 'overview-equipment-note-unsaved');
 });
 
 test('overview: an outdated record and its refresh', async ({ page, session }) => {
   await launchSignedIn(page, session);
-  await openInspection(page, buildOutdatedInspection());
+  await openOverview(page, buildOutdatedInspection());
   await reviewState(page, 'overview-cached-repeat');
 
   await selectTab(page, 'Passport');
@@ -143,7 +142,7 @@ test('overview: an outdated record and its refresh', async ({ page, session }) =
   await reviewState(page, 'overview-earlier-inspections');
 
   await selectTab(page, 'Fault codes');
-  await page.getByRole('button', { name: 'Refresh', exact: true }).click();
+  await pressButton(page, 'Refresh');
   await expect(page.getByRole('dialog', { name: 'What changed' })).toBeVisible();
   await reviewState(page, 'overview-changes');
   await page.getByRole('button', { name: 'Close' }).click();
@@ -156,7 +155,7 @@ test('overview: an outdated record and its refresh', async ({ page, session }) =
 test('overview: no faults, no station, and read-only', async ({ page, session }) => {
   await launchSignedIn(page, session);
   const emptyInspection = buildInspection({ ...getSampleCar('61047296'), equipment: [] });
-  await openInspection(page, {
+  await openOverview(page, {
     ...applyEdits(emptyInspection, setStation('', null)),
     startFix: { ...SAMPLE_FIX, lat: SAMPLE_FIX.lat + 0.02 },
   });
@@ -170,7 +169,7 @@ test('overview: no faults, no station, and read-only', async ({ page, session })
     setDecision({ action: 'changeRepair', newRepairType: 'depot' }),
     setEquipmentValues('wheelset', { condition: 'damaged', note: 'Axle 2 has a different number' }),
   );
-  await openInspection(page, inspection);
+  await openOverview(page, inspection);
   await page.evaluate(
     ([id, conclusionFix, concludedAt]) => {
       const { device, services } = window.wheeltapDev;
@@ -194,7 +193,7 @@ test('overview: offline before the first download', async ({ page, session }) =>
   await page.getByRole('button', { name: 'Back' }).click();
 
   const inspection = buildInspection();
-  await openInspection(page, inspection);
+  await openOverview(page, inspection);
   const catalogs = await page.evaluateHandle(
     () => window.wheeltapDev.services.repositories.catalogs,
   );

@@ -5,14 +5,11 @@ import type { Inspection } from '@/domain/inspection';
 import { SAMPLE_FIX } from '@dev/testing/sampleData';
 
 import { test } from '../support/fixtures';
+import { pressButton, setNetworkConnected } from '../support/interactions';
 import { launchSignedIn } from '../support/launch';
 import { reviewState } from '../support/reviewState';
-import {
-  openInspection,
-  refuseNextDelivery,
-  seedReadyInspection,
-  setNetworkConnected,
-} from '../support/sending';
+import { openInspection } from '../support/seedInspection';
+import { refuseNextDelivery, seedReadyInspection } from '../support/sending';
 import { apiUrl } from '../support/stackUrls';
 
 const MEDIA_URL = `${apiUrl}/media`;
@@ -48,7 +45,7 @@ async function reviewText(page: Page, text: string | RegExp, name: string) {
 }
 
 function goBack(page: Page) {
-  return page.getByRole('button', { name: 'Back', exact: true }).click();
+  return pressButton(page, 'Back');
 }
 
 test('the timeline from the queue to accounting', async ({ page, session }) => {

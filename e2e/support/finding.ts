@@ -2,9 +2,8 @@ import { expect } from '@playwright/test';
 import type { Page } from '@playwright/test';
 
 import type { Inspection } from '@/domain/inspection';
-import { formatCarNumber } from '@/shared/utils/textFormats';
 
-import { seedInspection } from './seedInspection';
+import { openSeededInspection } from './seedInspection';
 
 /** From a screen with a photo section: takes one photo and returns to that screen. */
 export async function addPhotoWithCamera(page: Page) {
@@ -26,8 +25,7 @@ export async function confirmFindingInEditor(page: Page, { reading }: { reading?
 
 /** From Home: stores the inspection and opens the editor of its last finding. */
 export async function openSeededFinding(page: Page, inspection: Inspection) {
-  await seedInspection(page, inspection);
-  await page.getByRole('button', { name: formatCarNumber(inspection.car.number) }).click();
+  await openSeededInspection(page, inspection);
   await page.getByRole('button', { name: inspection.findings.at(-1)!.title }).click();
   await expect(page.getByRole('heading', { name: 'Photos', exact: true })).toBeVisible();
 }

@@ -1,11 +1,10 @@
 import { test as base, expect } from '@playwright/test';
-import { create } from 'axios';
 
-import type { Session } from '@/shared/api/types';
 import type { UserSession } from '@/store/sessionStore';
 import type { Employee } from '@dev/data/sampleRecords';
 
-import { createEmployee, readLastSmsCode, registerEmployees } from './company';
+import { createSession, serverApi } from './api';
+import { createEmployee, registerEmployees } from './company';
 import { apiUrl } from './stackUrls';
 
 interface WorkerFixtures {
@@ -26,13 +25,7 @@ export const test = base.extend<object, WorkerFixtures>({
   ],
   session: [
     async ({ employee: { phone } }, provide) => {
-      const api = create({ baseURL: apiUrl, proxy: false });
-      await api.post('/auth/sms/request', { phone });
-      const { data } = await api.post<Session>('/auth/sms/verify', {
-        phone,
-        code: await readLastSmsCode(phone),
-      });
-      await provide({ ...data, phone });
+      await provide({ ...(await createSession(serverApi, phone)), phone });
     },
     { scope: 'worker' },
   ],

@@ -5,6 +5,7 @@ import type { UserSession } from '@/store/sessionStore';
 import type { FakeDeviceSettings } from '@dev/gateways/FakeDeviceState';
 
 import { recordTranslations } from './dialogTranslation';
+import { typeDigits } from './interactions';
 
 export const PIN = '1234';
 
@@ -17,10 +18,6 @@ async function waitForStartup(page: Page) {
     { timeout: STARTUP_TIMEOUT_MS },
   );
   await recordTranslations(page);
-}
-
-export async function typePin(page: Page, pin: string) {
-  for (const digit of pin) await page.getByRole('button', { name: digit, exact: true }).click();
 }
 
 /** Opens the app on a fresh install. */
@@ -67,7 +64,7 @@ export async function relaunchApp(page: Page) {
 /** Force-quits the app, opens it again and enters the PIN. */
 export async function restartApp(page: Page) {
   await relaunchApp(page);
-  await typePin(page, PIN);
+  await typeDigits(page, PIN);
   await expect
     .poll(() => page.evaluate(() => window.wheeltapDev.services.access.lock.getState().status))
     .toBe('unlocked');

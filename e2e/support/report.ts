@@ -5,11 +5,11 @@ import type { Page } from '@playwright/test';
 
 import { A4_SIZE_POINTS, PAGE_MARGIN_POINTS } from '@/device/pdf/pageLayout';
 
-import { tapButton } from './decision';
+import { pressButton } from './interactions';
 
 /** Taps Save PDF, closes the share sheet and returns the file that it offered. */
 export async function sharePdf(page: Page, buttonName = 'Save PDF') {
-  await tapButton(page, buttonName);
+  await pressButton(page, buttonName);
   const shareSheet = page.getByRole('dialog', { name: 'Share sheet' });
   await expect(shareSheet).toContainText('.pdf');
   await shareSheet.getByRole('button', { name: 'Close' }).click();

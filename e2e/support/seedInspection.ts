@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { listPhotos, listVoiceNotes } from '@/domain/inspection';
 import type { Inspection } from '@/domain/inspection';
+import { formatCarNumber } from '@/shared/utils/textFormats';
 
 /** Stores the inspection for the signed-in user, with a file for each photo and voice note. */
 export async function seedInspection(page: Page, inspection: Inspection) {
@@ -27,4 +28,15 @@ export async function seedInspection(page: Page, inspection: Inspection) {
     },
     [inspection, media] as const,
   );
+}
+
+/** From Home: opens the inspection's overview. */
+export async function openInspection(page: Page, { car }: Inspection) {
+  await page.getByRole('button', { name: formatCarNumber(car.number) }).click();
+}
+
+/** From Home: stores the inspection and opens its overview. */
+export async function openSeededInspection(page: Page, inspection: Inspection) {
+  await seedInspection(page, inspection);
+  await openInspection(page, inspection);
 }

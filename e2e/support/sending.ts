@@ -18,17 +18,6 @@ export async function seedReadyInspection(page: Page, photoCount = 1) {
   return inspection;
 }
 
-export async function openInspection(page: Page, { car: { number } }: Inspection) {
-  await page.getByRole('button', { name: `${number.slice(0, 4)} ${number.slice(4)}` }).click();
-}
-
-export function setNetworkConnected(page: Page, isConnected: boolean) {
-  return page.evaluate(
-    (value) => window.wheeltapDev.device.network.setConnected(value),
-    isConnected,
-  );
-}
-
 /** Makes accounting refuse the next conclusion about the inspection's car. */
 export async function refuseNextDelivery({ car }: Inspection, text: string) {
   await company.post('/failures', {

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { createEmployee, registerEmployees } from './company';
-import { typePin } from './launch';
+import { typeDigits } from './interactions';
 
 /** A new employee, whose SMS codes and limits no other test shares. Returns the E.164 number. */
 export async function registerPhone() {
@@ -17,6 +17,6 @@ export async function submitPhone(page: Page, text: string) {
 
 /** One of the two steps of setting a PIN. */
 export async function submitNewPin(page: Page, pin: string) {
-  await typePin(page, pin);
+  await typeDigits(page, pin);
   await page.getByRole('button', { name: 'Continue' }).click();
 }
