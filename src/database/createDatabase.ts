@@ -2,6 +2,7 @@ import { drizzle } from 'drizzle-orm/sqlite-proxy';
 import type { SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
 import type { SqlConnection, SqlValue } from '@/device/sql/SqlConnection';
+import { createSerialQueue } from '@/shared/utils/createSerialQueue';
 
 import { applyMigrations } from './applyMigrations';
 import migrations from './migrations/bundle.json';
@@ -31,13 +32,7 @@ export function createDatabase(connection: SqlConnection): Database {
     return { rows: method === 'get' ? (rows[0] as SqlValue[]) : rows };
   });
 
-  let lastWork: Promise<unknown> = Promise.resolve();
-
-  function runExclusive<Result>(work: () => PromiseLike<Result>): Promise<Result> {
-    const result = lastWork.then(work);
-    lastWork = result.catch(() => undefined);
-    return result;
-  }
+  const runExclusive = createSerialQueue();
 
   return {
     orm,

@@ -2,6 +2,7 @@ import { z } from 'zod/v3';
 
 import { buildCorrection } from '@/domain/correction';
 import type { CoreServices } from '@/services/createServices';
+import { createSerialQueue } from '@/shared/utils/createSerialQueue';
 import { getTimestamp } from '@/shared/utils/getTimestamp';
 
 import { deleteUnreferencedFiles } from '../media/deleteOrphanFiles';
@@ -47,10 +48,6 @@ async function findOrCreateCorrection(services: CoreServices, refusedId: string)
 
 /** The returned function runs its calls one at a time, so that a double tap makes one correction. */
 export function createCorrector(services: CoreServices): (refusedId: string) => Promise<string> {
-  let lastCall: Promise<unknown> = Promise.resolve();
-  return (refusedId) => {
-    const correctionId = lastCall.then(() => findOrCreateCorrection(services, refusedId));
-    lastCall = correctionId.catch(() => undefined);
-    return correctionId;
-  };
+  const runSerially = createSerialQueue();
+  return (refusedId) => runSerially(() => findOrCreateCorrection(services, refusedId));
 }
