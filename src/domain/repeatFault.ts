@@ -1,8 +1,10 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import type { Car, EarlierInspection } from '@/shared/api/types';
 
 import type { Finding } from './finding';
 
-const REPEAT_WINDOW_MS = 90 * 24 * 60 * 60 * 1000;
+const REPEAT_WINDOW_MS = 90 * millisecondsInDay;
 
 /**
  * The latest inspection of an earlier detachment that had this fault code in the 90 days before

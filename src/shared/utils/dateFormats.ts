@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { isSameYear } from 'date-fns/isSameYear';
@@ -10,7 +11,6 @@ import type { FormatLocale } from './FormatLocale';
 /** Epoch milliseconds, or an ISO 8601 date-time with an offset. */
 export type Instant = number | string;
 
-const MINUTE_MS = 60_000;
 const dateLocales = { en: enUS, ru };
 
 function formatPattern(instant: Instant | Date, pattern: string, locale: FormatLocale): string {
@@ -40,7 +40,7 @@ export function formatDateTimeWithOffset(instant: Instant, locale: FormatLocale)
 
 /** Formats as `Just now`, `4 min ago`, `08:52`, `Yesterday` or a date, by the age of `instant`. */
 export function formatRelativeTime(instant: Instant, now: number, locale: FormatLocale): string {
-  const minutes = Math.trunc((now - new Date(instant).getTime()) / MINUTE_MS);
+  const minutes = Math.trunc((now - new Date(instant).getTime()) / millisecondsInMinute);
   if (minutes === 0) return locale.t('time.justNow');
   if (minutes > 0 && minutes < 60) return locale.t('time.minutesAgo', { minutes });
 
